@@ -1,0 +1,99 @@
+import { findById, removeById, updateById } from '../collections';
+import type { ChangeContext, Moment } from '../context';
+import { addDays, type LocalDate } from '../dates/calendarDate';
+import { toIsoString, toTimestamp } from '../dates/localTime';
+import { MILLISECONDS_PER_MINUTE, MINUTES_PER_HOUR } from '../dates/timeOfDay';
+import { markBlocksDone, reopenBlocks } from '../planning/progress';
+import type { AppDocument } from '../schema/document';
+import type { Completion } from '../schema/history';
+import { getToday } from '../settings';
+import { extendStreak, hasLapsedEarly, isInBestRun, recomputeStreak } from '../streak/streak';
+import { autoSkipPendingSpinOf, updateSpin } from '../wheel/spins';
+import { insertCompletion } from './completionIndex';
+
+/** Records `completion` and updates the streak, the plan and a one-time activity. */
+export function addCompletion(document: AppDocument, completion: Completion, moment: Moment): AppDocument {
+  const today = getToday(document, moment);
+  const { restWeekdays } = document.settings;
+  const completions = insertCompletion(document.completions, completion);
+  const canExtendStreak =
+    completion.localDate === today && !hasLapsedEarly(document.streak, today, restWeekdays);
+  const activity = findById(document.activities, completion.activityId);
+
+  const updatedDocument = {
+    ...document,
+    completions,
+    streak: canExtendStreak
+      ? extendStreak(document.streak, today, restWeekdays)
+      : recomputeStreak(document.streak, completions, today, restWeekdays),
+    weekPlans: markBlocksDone(document.weekPlans, completion),
+  };
+  if (!activity?.oneTime) return updatedDocument;
+
+  const activities = updateById(document.activities, activity.id, { archived: true });
+  return autoSkipPendingSpinOf({ ...updatedDocument, activities }, activity.id);
+}
+
+/** Reverses `addCompletion`. */
+export function removeCompletion(document: AppDocument, completionId: string, moment: Moment): AppDocument {
+  const completion = findById(document.completions, completionId);
+  if (!completion) return document;
+
+  const { streak, settings, activities, spins } = document;
+  const completions = removeById(document.completions, completionId);
+  const best = isInBestRun(streak, document.completions, completion.localDate, settings.restWeekdays)
+    ? 0
+    : streak.best;
+  const hasArchivedActivity =
+    findById(activities, completion.activityId)?.oneTime &&
+    document.completions.findLast(({ activityId }) => activityId === completion.activityId) === completion;
+
+  return {
+    ...document,
+    completions,
+    streak: recomputeStreak({ best }, completions, getToday(document, moment), settings.restWeekdays),
+    weekPlans: reopenBlocks(document.weekPlans, completionId),
+    spins: updateSpin(spins, completion.spinId, { outcome: 'abandoned' }),
+    activities: hasArchivedActivity
+      ? updateById(activities, completion.activityId, { archived: false })
+      : activities,
+  };
+}
+
+export type ManualCompletion = {
+  activityId: string;
+  localDate: LocalDate;
+  startMinuteOfDay: number;
+  minutes: number;
+};
+
+export function getManualStartTimestamp(
+  document: AppDocument,
+  entry: Pick<ManualCompletion, 'localDate' | 'startMinuteOfDay'>,
+  moment: Moment,
+): number {
+  // A time before the day start belongs to the night after `localDate`.
+  const isBeforeDayStart = entry.startMinuteOfDay < document.settings.dayStartHour * MINUTES_PER_HOUR;
+  const date = isBeforeDayStart ? addDays(entry.localDate, 1) : entry.localDate;
+  return toTimestamp({ date, minuteOfDay: entry.startMinuteOfDay }, moment.timeZone);
+}
+
+export function logCompletion(
+  document: AppDocument,
+  entry: ManualCompletion,
+  context: ChangeContext,
+): AppDocument {
+  const startTimestamp = getManualStartTimestamp(document, entry, context);
+  const completion: Completion = {
+    id: context.generateId(),
+    activityId: entry.activityId,
+    spinId: null,
+    planBlockId: null,
+    startedAt: toIsoString(startTimestamp),
+    endedAt: toIsoString(startTimestamp + entry.minutes * MILLISECONDS_PER_MINUTE),
+    minutes: entry.minutes,
+    localDate: entry.localDate,
+    startHour: Math.floor(entry.startMinuteOfDay / MINUTES_PER_HOUR),
+  };
+  return addCompletion(document, completion, context);
+}

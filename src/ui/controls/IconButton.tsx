@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../Icon';
+import type { ColorName } from '../theme/colors';
+import { DISABLED_OPACITY, MIN_TOUCH_TARGET, OUTLINE_WIDTH, RADII } from '../theme/layout';
+import { createStylesHook } from '../theme/theme';
+import { PressableScale } from './PressableScale';
+
+type IconButtonProps = {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  variant?: 'outlined' | 'primary' | 'accent' | 'small' | 'plain';
+  color?: ColorName;
+  isDisabled?: boolean;
+};
+
+const ICON_COLORS = {
+  outlined: 'text',
+  primary: 'onPrimary',
+  accent: 'onAccent',
+  small: 'text',
+  plain: 'text',
+} as const;
+const SMALL_DIAMETER = 34;
+
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  variant = 'outlined',
+  color,
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <PressableScale
+      label={label}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
+      <View style={[styles.target, styles.circle, styles[variant]]}>
+        <Icon name={icon} size={variant === 'small' ? 18 : 22} color={color ?? ICON_COLORS[variant]} />
+      </View>
+    </PressableScale>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  target: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  disabled: { opacity: DISABLED_OPACITY },
+  circle: { borderRadius: RADII.pill, borderWidth: OUTLINE_WIDTH, borderColor: colors.outline },
+  outlined: { backgroundColor: colors.surface },
+  primary: { backgroundColor: colors.primary },
+  accent: { backgroundColor: colors.accent },
+  small: { width: SMALL_DIAMETER, height: SMALL_DIAMETER, backgroundColor: colors.surface },
+  plain: { borderWidth: 0 },
+}));

@@ -19,7 +19,7 @@ export function updateById<T extends Entity>(
   return items.map((item) => (item.id === id ? { ...item, ...changes } : item));
 }
 
-export function removeById<T extends Entity>(items: readonly T[], id: string): T[] {
+export function removeById<T extends Entity>(items: readonly T[], id: string | undefined): T[] {
   return items.filter((item) => item.id !== id);
 }
 

@@ -18,3 +18,7 @@ export const RANGES = {
   maxBlocksPerDay: { min: 1, max: 96 },
   maxConsecutive: { min: 1, max: 16 },
 } satisfies Record<string, IntegerRange>;
+
+export function isInRange(value: number, { min, max }: IntegerRange): boolean {
+  return Number.isInteger(value) && value >= min && value <= max;
+}

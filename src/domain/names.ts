@@ -35,6 +35,11 @@ export function sortByName<T extends NamedEntity>(items: readonly T[]): T[] {
     .map(({ item }) => item);
 }
 
+/** The names of `items` in order, then the `extraNames` that none of them has. */
+export function listNames(items: readonly NamedEntity[], extraNames: readonly string[]): string[] {
+  return Array.from(new Set([...sortByName(items).map((item) => item.name), ...extraNames]));
+}
+
 /** Returns `baseName`, with the lowest numeric suffix that makes it unique among `items`. */
 export function createUniqueName(items: readonly NamedEntity[], baseName: string): string {
   let name = baseName;

@@ -1,8 +1,8 @@
 import { createRange, findById, indexById } from './collections';
 import type { Moment } from './context';
 import { addDays, getWeekStart } from './dates/calendarDate';
-import { toTimestamp } from './dates/localTime';
-import { MINUTES_PER_HOUR, toMinuteOfDay } from './dates/timeOfDay';
+import { getWallClockTime, toTimestamp } from './dates/localTime';
+import { toMinuteOfDay } from './dates/timeOfDay';
 import { getEndTimestamp } from './focus/countdown';
 import { getCompletionsOnDate } from './history/completionIndex';
 import { getBlockStart } from './planning/blocks';
@@ -47,17 +47,13 @@ function getDailyReminders(document: AppDocument, moment: Moment): LocalNotifica
 
   const today = getToday(document, moment);
   const minuteOfDay = toMinuteOfDay(dailyReminderTime);
-  const isBeforeDayStart = minuteOfDay < dayStartHour * MINUTES_PER_HOUR;
   return createRange(DAILY_REMINDER_DAY_COUNT)
     .map((offset) => addDays(today, offset))
     .filter((date) => getCompletionsOnDate(document.completions, date).length === 0)
     .map((date) => ({
       id: `daily-${date}`,
       channel: 'reminders',
-      timestamp: toTimestamp(
-        { date: isBeforeDayStart ? addDays(date, 1) : date, minuteOfDay },
-        moment.timeZone,
-      ),
+      timestamp: toTimestamp(getWallClockTime(date, minuteOfDay, dayStartHour), moment.timeZone),
       title: 'Time for a spin?',
       body: 'Pull the lever and let the wheel decide.',
     }));

@@ -10,9 +10,7 @@ import { addActivity, createDefaultFields, updateActivity } from './activities';
 import { findOrAddCategory } from './categories';
 import { findOrAddTag } from './tags';
 
-export const tagNamesSchema = z
-  .array(nameInputSchema)
-  .max(MAX_TAGS_PER_ACTIVITY, `An activity can have up to ${MAX_TAGS_PER_ACTIVITY} tags.`);
+export const TAG_LIMIT_MESSAGE = `An activity can have up to ${MAX_TAGS_PER_ACTIVITY} tags.`;
 
 /** The form holds its category and tags by name, so that new ones are stored only with the activity. */
 const activityFormSchema = activitySchema
@@ -29,7 +27,7 @@ const activityFormSchema = activitySchema
   .extend({
     name: nameInputSchema,
     categoryName: nameInputSchema.nullable(),
-    tagNames: tagNamesSchema,
+    tagNames: z.array(nameInputSchema).max(MAX_TAGS_PER_ACTIVITY, TAG_LIMIT_MESSAGE),
     oneTime: z.boolean(),
   });
 
@@ -109,7 +107,9 @@ export function saveActivityForm(
 ): AppDocument {
   const { categoryName, tagNames, ...otherFields } = form;
   const category =
-    categoryName === null ? { document, id: null } : findOrAddCategory(document, categoryName, context);
+    categoryName === null
+      ? { document, id: null }
+      : findOrAddCategory(document, { name: categoryName }, context);
   let updatedDocument = category.document;
   const tagIds = new Set<string>();
   for (const tagName of tagNames) {

@@ -9,12 +9,12 @@ export const NO_CATEGORY_NAME = 'No category';
 
 export function findOrAddCategory(
   document: AppDocument,
-  name: string,
+  { name, color = getLeastUsedColor(document.categories) }: { name: string; color?: string },
   context: ChangeContext,
 ): { document: AppDocument; id: string } {
   const existingCategory = findByName(document.categories, name);
   if (existingCategory) return { document, id: existingCategory.id };
-  const category = { id: context.generateId(), name, color: getLeastUsedColor(document.categories) };
+  const category = { id: context.generateId(), name, color };
   return { document: { ...document, categories: [...document.categories, category] }, id: category.id };
 }
 

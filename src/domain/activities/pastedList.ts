@@ -67,3 +67,7 @@ export function addNamedActivities(
     document,
   );
 }
+
+export function listNewNames(lines: readonly PastedLine[]): string[] {
+  return lines.filter((line) => line.status === 'new').map((line) => line.name);
+}

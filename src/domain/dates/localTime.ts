@@ -1,4 +1,4 @@
-import type { LocalDate } from './calendarDate';
+import { addDays, type LocalDate } from './calendarDate';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_DAY, MINUTES_PER_HOUR } from './timeOfDay';
 
 export type TimeZone = { getUtcOffsetMinutes: (timestamp: number) => number };
@@ -21,6 +21,18 @@ export function toLocalDateTime(timestamp: number, timeZone: TimeZone): LocalDat
 export function getLocalDate(timestamp: number, timeZone: TimeZone, dayStartHour: number): LocalDate {
   const offsetMinutes = timeZone.getUtcOffsetMinutes(timestamp) - dayStartHour * MINUTES_PER_HOUR;
   return toIsoString(timestamp + offsetMinutes * MILLISECONDS_PER_MINUTE).slice(0, 10);
+}
+
+/** The inverse of `getLocalDate`: a time before `dayStartHour` is in the night after `localDate`. */
+export function getWallClockTime(
+  localDate: LocalDate,
+  minuteOfDay: number,
+  dayStartHour: number,
+): LocalDateTime {
+  return {
+    date: minuteOfDay < dayStartHour * MINUTES_PER_HOUR ? addDays(localDate, 1) : localDate,
+    minuteOfDay,
+  };
 }
 
 /** A time that DST repeats resolves to its first occurrence; one that DST skips moves forward by the gap. */

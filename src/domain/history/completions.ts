@@ -1,7 +1,13 @@
 import { findById, removeById, updateById } from '../collections';
 import type { ChangeContext, Moment } from '../context';
-import { addDays, type LocalDate } from '../dates/calendarDate';
-import { toIsoString, toTimestamp } from '../dates/localTime';
+import type { LocalDate } from '../dates/calendarDate';
+import {
+  getWallClockTime,
+  type TimeZone,
+  toIsoString,
+  toLocalDateTime,
+  toTimestamp,
+} from '../dates/localTime';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_HOUR } from '../dates/timeOfDay';
 import { markBlocksDone, reopenBlocks } from '../planning/progress';
 import type { AppDocument } from '../schema/document';
@@ -67,15 +73,10 @@ export type ManualCompletion = {
   minutes: number;
 };
 
-export function getManualStartTimestamp(
-  document: AppDocument,
-  entry: Pick<ManualCompletion, 'localDate' | 'startMinuteOfDay'>,
-  moment: Moment,
-): number {
-  // A time before the day start belongs to the night after `localDate`.
-  const isBeforeDayStart = entry.startMinuteOfDay < document.settings.dayStartHour * MINUTES_PER_HOUR;
-  const date = isBeforeDayStart ? addDays(entry.localDate, 1) : entry.localDate;
-  return toTimestamp({ date, minuteOfDay: entry.startMinuteOfDay }, moment.timeZone);
+/** The wall-clock start. The stored hour keeps it right after the user has changed time zones. */
+export function getStartMinuteOfDay({ startedAt, startHour }: Completion, timeZone: TimeZone): number {
+  const { minuteOfDay } = toLocalDateTime(Date.parse(startedAt), timeZone);
+  return startHour === null ? minuteOfDay : startHour * MINUTES_PER_HOUR + (minuteOfDay % MINUTES_PER_HOUR);
 }
 
 export function logCompletion(
@@ -83,7 +84,8 @@ export function logCompletion(
   entry: ManualCompletion,
   context: ChangeContext,
 ): AppDocument {
-  const startTimestamp = getManualStartTimestamp(document, entry, context);
+  const start = getWallClockTime(entry.localDate, entry.startMinuteOfDay, document.settings.dayStartHour);
+  const startTimestamp = toTimestamp(start, context.timeZone);
   const completion: Completion = {
     id: context.generateId(),
     activityId: entry.activityId,

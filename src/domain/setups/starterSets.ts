@@ -77,7 +77,7 @@ export function addStarterSet(
     if (findByName(updatedDocument.activities, template.name)) continue;
     const { document: categorizedDocument, id: categoryId } = findOrAddCategory(
       updatedDocument,
-      name,
+      { name },
       context,
     );
     const fields = { ...createDefaultFields(categorizedDocument), ...template, categoryId };

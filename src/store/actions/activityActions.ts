@@ -12,7 +12,7 @@ export type ActivityActions = {
   archiveActivity: (activityId: string) => void;
   unarchiveActivity: (activityId: string) => void;
   deleteActivity: (activityId: string) => void;
-  addCategory: (name: string) => void;
+  addCategory: (fields: Omit<Category, 'id'>) => void;
   updateCategory: (categoryId: string, changes: Omit<Category, 'id'>) => void;
   deleteCategory: (categoryId: string) => void;
   addTag: (name: string) => void;
@@ -31,8 +31,8 @@ export function createActivityActions({ applyChange }: StoreContext): ActivityAc
     unarchiveActivity: (activityId) =>
       applyChange((document, context) => updateActivity(document, activityId, { archived: false }, context)),
     deleteActivity: (activityId) => applyChange((document) => deleteActivity(document, activityId)),
-    addCategory: (name) =>
-      applyChange((document, context) => findOrAddCategory(document, name, context).document),
+    addCategory: (fields) =>
+      applyChange((document, context) => findOrAddCategory(document, fields, context).document),
     updateCategory: (categoryId, changes) =>
       applyChange((document) => updateCategory(document, categoryId, changes)),
     deleteCategory: (categoryId) => applyChange((document) => deleteCategory(document, categoryId)),

@@ -4,6 +4,7 @@ import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, OUTLINE_WIDTH, RADII, SPACING } from '../theme/layout';
 import { createStylesHook } from '../theme/theme';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { PressableScale } from './PressableScale';
 
 type ChipProps = {
@@ -18,6 +19,7 @@ type ChipProps = {
   trailingIcon?: IconName;
   /** A palette color for the background. */
   fillColor?: string;
+  maxFontScale?: number;
 };
 
 export function Chip({
@@ -30,6 +32,7 @@ export function Chip({
   icon,
   trailingIcon,
   fillColor,
+  maxFontScale = MAX_FONT_SCALE,
 }: ChipProps): ReactNode {
   const styles = useStyles();
   const themeForeground = isSelected ? 'background' : 'text';
@@ -51,7 +54,13 @@ export function Chip({
         ]}
       >
         {icon && <Icon name={icon} size={16} color={foreground} />}
-        <AppText variant="smallLabel" color={foreground} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="smallLabel"
+          color={foreground}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={foreground} />}

@@ -13,6 +13,8 @@ type IconButtonProps = {
   variant?: 'outlined' | 'primary' | 'accent' | 'small' | 'plain';
   color?: ColorName;
   isDisabled?: boolean;
+  /** Makes the button a toggle. */
+  isChecked?: boolean;
 };
 
 const ICON_COLORS = {
@@ -31,11 +33,14 @@ export function IconButton({
   variant = 'outlined',
   color,
   isDisabled = false,
+  isChecked,
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <PressableScale
       label={label}
+      role={isChecked === undefined ? 'button' : 'checkbox'}
+      aria-checked={isChecked}
       onPress={onPress}
       disabled={isDisabled}
       style={[styles.target, isDisabled && styles.disabled]}

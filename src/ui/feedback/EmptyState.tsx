@@ -11,15 +11,23 @@ type EmptyStateProps = {
   title: string;
   description: string;
   pose?: PoseName;
+  /** Uses the small mascot on every window. */
+  isCompact?: boolean;
   /** The buttons for the next step. */
   children?: ReactNode;
 };
 
-export function EmptyState({ title, description, pose = 'shrugging', children }: EmptyStateProps): ReactNode {
-  const isCompact = useIsCompactWindow();
+export function EmptyState({
+  title,
+  description,
+  pose = 'shrugging',
+  isCompact = false,
+  children,
+}: EmptyStateProps): ReactNode {
+  const isCompactWindow = useIsCompactWindow();
   return (
     <Column gap="md" align="center" justify="center" style={styles.container}>
-      <Mascot pose={pose} width={isCompact ? 120 : 190} />
+      <Mascot pose={pose} width={isCompact || isCompactWindow ? 120 : 190} />
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../AppText';
 import { FieldError } from '../controls/FieldError';
 import { SPACING } from '../theme/layout';
 import { createStylesHook } from '../theme/theme';
+
+const MIN_TITLE_WIDTH = 88;
 
 type ControlRowProps = {
   title: string;
@@ -25,11 +27,14 @@ export function ControlRow({
   children,
 }: ControlRowProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <View style={styles.row}>
         {leading}
-        <View style={[styles.text, isTitleShort && styles.shortText]}>
+        <View
+          style={[styles.text, isTitleShort ? styles.shortText : { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+        >
           <AppText variant="label">{title}</AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" color="textMuted">
@@ -52,6 +57,6 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomColor: colors.divider,
   },
   row: { minHeight: 46, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
-  shortText: { flexBasis: 'auto', minWidth: 64 },
+  text: { flexGrow: 1, flexShrink: 1 },
+  shortText: { minWidth: 64 },
 }));

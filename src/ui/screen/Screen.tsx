@@ -16,6 +16,8 @@ export type ScreenProps = {
   /** `fixed` is for content that scrolls or scales by itself. It has no gutter. */
   layout?: 'scroll' | 'fixed';
   hasSunburst?: boolean;
+  /** The default lets a sunburst show through. */
+  hasOpaqueFooter?: boolean;
   /** The tab bar handles the bottom inset. */
   isAboveTabBar?: boolean;
   children: ReactNode;
@@ -27,6 +29,7 @@ export function Screen({
   footer,
   layout = 'scroll',
   hasSunburst = false,
+  hasOpaqueFooter = !hasSunburst,
   isAboveTabBar = false,
   children,
 }: ScreenProps): ReactNode {
@@ -54,7 +57,7 @@ export function Screen({
       {footer !== undefined && (
         <KeyboardStickyView enabled={!isAboveTabBar} offset={{ opened: bottomInset }}>
           <View
-            style={!hasSunburst && styles.opaque}
+            style={hasOpaqueFooter && styles.opaque}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             <View style={[styles.column, styles.footer, !isAboveTabBar && styles.stackFooter]}>{footer}</View>

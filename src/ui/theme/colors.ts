@@ -31,6 +31,9 @@ export const TILE_COLORS = {
   neutral: '#D8D2C4',
 } as const;
 
+/** The levels of the history heat map, lowest first, under black text. */
+export const HEAT_COLORS = ['#CFE6C6', '#8CC7A1', '#55A87E'] as const;
+
 const lightColors = {
   background: '#F9EFD9',
   surface: '#FFFAEE',

@@ -5,6 +5,7 @@ export const DURATIONS = {
   leverPull: 160,
   windUp: 260,
   spin: 2500,
+  settle: 220,
   tickInterval: 60,
   pointerFlick: 30,
   bulbCycle: 260,
@@ -13,6 +14,7 @@ export const DURATIONS = {
   blinkCycle: 3800,
   celebration: 2400,
   dragHold: 350,
+  dragReturn: 350,
   message: 7000,
   /** A screen reader needs longer to reach the message's action. */
   messageWithScreenReader: 30_000,

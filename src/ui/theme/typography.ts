@@ -24,6 +24,8 @@ export const TEXT_STYLES = {
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   overline: { fontFamily: bold, fontSize: 13, lineHeight: 18, letterSpacing: 1, textTransform: 'uppercase' },
   tiny: { fontFamily: semibold, fontSize: 12, lineHeight: 16 },
+  /** Only inside a plan block, whose full name is in the day list. */
+  micro: { fontFamily: semibold, fontSize: 10, lineHeight: 13 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -1,0 +1,32 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useContext } from 'react';
+import { ScreenFocusContext } from '../ui/hooks/useLoopPhase';
+import { Screen, type ScreenProps } from '../ui/screen/Screen';
+import { Column } from '../ui/Stack';
+import { Notices } from './Notices';
+
+type AppScreenProps = Omit<ScreenProps, 'isAboveTabBar'> & {
+  /** Reserves room, so that a message does not resize the content. */
+  minFooterHeight?: number;
+};
+
+/** A `Screen` inside the navigators. The focused one shows the app's notices above its footer. */
+export function AppScreen({ footer, minFooterHeight, ...screenProps }: AppScreenProps): ReactNode {
+  const isFocused = useIsFocused();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return (
+    <ScreenFocusContext value={isFocused}>
+      <Screen
+        {...screenProps}
+        isAboveTabBar={isAboveTabBar}
+        footer={
+          <Column gap="sm" justify="center" style={{ minHeight: minFooterHeight }}>
+            {isFocused && <Notices />}
+            {footer}
+          </Column>
+        }
+      />
+    </ScreenFocusContext>
+  );
+}

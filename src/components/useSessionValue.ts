@@ -1,0 +1,34 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { getRemainingMilliseconds, getRemainingSeconds } from '../domain/focus/countdown';
+import type { FocusSession } from '../domain/schema/history';
+import { useServices } from '../services/ServicesContext';
+
+const POLL_INTERVAL_MILLISECONDS = 250;
+
+/** Derives a value from the session and the clock. The component renders again only when that value changes. */
+export function useSessionValue<Value extends number | boolean>(
+  session: FocusSession,
+  getValue: (session: FocusSession, timestamp: number) => Value,
+): Value {
+  const { clock } = useServices();
+  const isRunning = session.pausedAt === null;
+  const subscribe = useCallback(
+    (onChange: () => void) => {
+      const interval = isRunning ? setInterval(onChange, POLL_INTERVAL_MILLISECONDS) : undefined;
+      return () => clearInterval(interval);
+    },
+    [isRunning],
+  );
+  return useSyncExternalStore(subscribe, () => getValue(session, clock.getTimestamp()));
+}
+
+export function useIsSessionFinished(session: FocusSession): boolean {
+  return useSessionValue(
+    session,
+    (_session, timestamp) => getRemainingMilliseconds(session, timestamp) === 0,
+  );
+}
+
+export function useRemainingSeconds(session: FocusSession): number {
+  return useSessionValue(session, getRemainingSeconds);
+}

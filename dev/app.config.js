@@ -1,0 +1,12 @@
+const { name, slug, scheme, orientation, userInterfaceStyle, experiments } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  orientation,
+  userInterfaceStyle,
+  experiments,
+  platforms: ['ios', 'android', 'web'],
+  web: { favicon: '../assets/images/icon.png' },
+};

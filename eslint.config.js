@@ -1,7 +1,7 @@
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
-const expoConfig = require('eslint-config-expo/flat');
-const { defineConfig } = require('eslint/config');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 const SHARED_UI_IMPORTS = [
@@ -30,7 +30,7 @@ const ALLOWED_IMPORTS = {
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([directory, allowedPaths]) => ({
   target: `./src/${directory}`,
   from: './src',
-  except: [directory, ...allowedPaths].map((allowedPath) => `./${allowedPath}`),
+  except: [...new Set([directory, ...allowedPaths])].map((allowedPath) => `./${allowedPath}`),
 }));
 
 const unsupportedSyntax = [
@@ -103,7 +103,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['src/services/adapters/**'], rules: { 'no-restricted-imports': 'off' } },
+  { files: ['index.ts', 'src/services/adapters/**'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['src/ui/AppText.tsx'],
     rules: { 'no-restricted-imports': ['error', { patterns: [deviceModules] }] },

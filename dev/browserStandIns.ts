@@ -1,8 +1,8 @@
+import { type DevOptions, devOptionsSchema } from './devOptions';
 import type { FilePicker, FileStore } from '../src/services/ports/files';
 import type { Services } from '../src/services/ports/services';
 import { createFakeFileStore } from '../test/fakes/fakeFileStore';
 import { createFakeNotifications } from '../test/fakes/fakeNotifications';
-import { type DevOptions, devOptionsSchema } from './devOptions';
 
 export function readQueryOptions(): DevOptions {
   return devOptionsSchema.parse(Object.fromEntries(new URLSearchParams(window.location.search)));

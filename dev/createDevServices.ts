@@ -1,15 +1,15 @@
 import { isRunningInExpoGo } from 'expo';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { type BillingState, createFakeBilling } from './billing.fake';
+import { addBrowserStandIns } from './browserStandIns';
+import type { DevOptions, DevStorage } from './devOptions';
+import { installScenario } from './scenarios';
 import { createDeviceServices } from '../src/services/createDeviceServices';
 import type { Billing } from '../src/services/ports/billing';
 import type { CalendarPort } from '../src/services/ports/calendar';
 import type { Services } from '../src/services/ports/services';
 import { createFakeCalendar } from '../test/fakes/fakeCalendar';
-import { type BillingState, createFakeBilling } from './billing.fake';
-import { addBrowserStandIns } from './browserStandIns';
-import type { DevOptions, DevStorage } from './devOptions';
-import { installScenario } from './scenarios';
 
 const PURCHASE_KEY = 'dev-purchase.txt';
 const CALENDAR_KEY = 'dev-calendar.json';

@@ -1,12 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { type ReactNode, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
-import { App } from '../src/App';
-import type { Services } from '../src/services/ports/services';
 import { readQueryOptions } from './browserStandIns';
 import { createDevServices } from './createDevServices';
 import { addDevMenuItems } from './devMenu';
 import type { DevOptions } from './devOptions';
+import { App } from '../src/App';
+import type { Services } from '../src/services/ports/services';
 
 function DevApp(): ReactNode {
   const [launch, setLaunch] = useState<{ services: Services; count: number }>();

@@ -1,3 +1,4 @@
+import { addGeneratedHistory } from './generatedData';
 import {
   type ActivityForm,
   createActivityForm,
@@ -14,7 +15,6 @@ import { saveDraft } from '../src/domain/planning/weekPlans';
 import { type AppDocument, createEmptyDocument } from '../src/domain/schema/document';
 import { getToday, updateSettings } from '../src/domain/settings';
 import { activateSetup, addSetupFromWheel, createSetup } from '../src/domain/setups/setups';
-import { addGeneratedHistory } from './generatedData';
 
 const SAMPLE_ACTIVITIES: Partial<ActivityForm>[] = [
   {

@@ -1,3 +1,6 @@
+import type { BillingState } from './billing.fake';
+import { addGeneratedActivities, addGeneratedHistory } from './generatedData';
+import { addLongNames, addSamplePlan, createOnboardedDocument, createSampleDocument } from './sampleData';
 import { addNamedActivities } from '../src/domain/activities/pastedList';
 import type { ChangeContext } from '../src/domain/context';
 import { MILLISECONDS_PER_MINUTE } from '../src/domain/dates/timeOfDay';
@@ -9,9 +12,6 @@ import type { Services } from '../src/services/ports/services';
 import { deleteDocumentFiles } from '../src/storage/deleteFiles';
 import { BACKUP_FILE_NAME, MAIN_FILE_NAME } from '../src/storage/fileNames';
 import { createSeededRandom } from '../test/seededRandom';
-import type { BillingState } from './billing.fake';
-import { addGeneratedActivities, addGeneratedHistory } from './generatedData';
-import { addLongNames, addSamplePlan, createOnboardedDocument, createSampleDocument } from './sampleData';
 
 type Scenario = {
   /** File contents by name. An object is stored as JSON. */

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { NoMatchState } from './NoMatchState';
 import { createSearchIndex, searchActivities } from '../domain/activities/activitySearch';
 import type { Activity } from '../domain/schema/activity';
 import { useDocumentField } from '../store/StoreProvider';
@@ -8,7 +9,6 @@ import { SearchField } from '../ui/controls/SearchField';
 import { EmptyState } from '../ui/feedback/EmptyState';
 import { VirtualList } from '../ui/screen/VirtualList';
 import { Column } from '../ui/Stack';
-import { NoMatchState } from './NoMatchState';
 
 /** A shorter list needs no search field. */
 const MIN_SEARCHABLE_COUNT = 11;

@@ -1,12 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
+import { Notices } from './Notices';
 import { ScreenFocusContext } from '../ui/hooks/useLoopPhase';
 import { Screen, type ScreenProps } from '../ui/screen/Screen';
 import { Column } from '../ui/Stack';
-import { Notices } from './Notices';
 
-type AppScreenProps = Omit<ScreenProps, 'isAboveTabBar'> & {
+type AppScreenProps = Omit<ScreenProps, 'isAboveTabBar' | 'hasFooterDivider'> & {
   /** Reserves room, so that a message does not resize the content. */
   minFooterHeight?: number;
 };
@@ -20,6 +20,7 @@ export function AppScreen({ footer, minFooterHeight, ...screenProps }: AppScreen
       <Screen
         {...screenProps}
         isAboveTabBar={isAboveTabBar}
+        hasFooterDivider={footer !== undefined && !isAboveTabBar && !screenProps.hasSunburst}
         footer={
           <Column gap="sm" justify="center" style={{ minHeight: minFooterHeight }}>
             {isFocused && <Notices />}

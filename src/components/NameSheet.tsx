@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '../ui/controls/Button';
 import { TextField } from '../ui/controls/TextField';
 import { Sheet } from '../ui/overlay/Sheet';
+import { DURATIONS } from '../ui/theme/motion';
 
 type NameFormProps = {
   fieldLabel: string;
@@ -34,11 +35,20 @@ function NameForm({
   onClose,
   children,
 }: NameFormProps): ReactNode {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { name: initialName },
     resolver: zodResolver(z.object({ name: schema })),
   });
-  const { field, fieldState } = useController({ control, name: 'name' });
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: 'name' });
+
+  // The keyboard opens after the sheet has, so that the two do not move it at once.
+  useEffect(() => {
+    const timer = setTimeout(() => setFocus('name'), DURATIONS.sheetEntrance);
+    return () => clearTimeout(timer);
+  }, [setFocus]);
   const submitName = handleSubmit(({ name }) => {
     onClose();
     onSubmit(name);
@@ -49,12 +59,12 @@ function NameForm({
       <TextField
         label={fieldLabel}
         placeholder={fieldLabel}
-        value={field.value}
+        ref={ref}
+        value={value}
         error={fieldState.error?.message}
-        autoFocus
         returnKeyType="done"
         submitBehavior="submit"
-        onChangeText={field.onChange}
+        onChangeText={onChange}
         onSubmitEditing={() => submitName()}
       />
       {children}

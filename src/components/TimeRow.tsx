@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useFormatTime } from './useFormatTime';
 import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../domain/dates/timeOfDay';
 import { SLOT_MINUTES } from '../domain/planning/blocks';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/controls/IconButton';
 import { ControlRow } from '../ui/rows/ControlRow';
 import { Row } from '../ui/Stack';
-import { useFormatTime } from './useFormatTime';
 
 type TimeRowProps = {
   title: string;

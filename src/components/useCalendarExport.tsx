@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
+import { CalendarExportSheet, type CalendarExportState } from './CalendarExportSheet';
 import type { LocalDate } from '../domain/dates/calendarDate';
 import { useActions } from '../store/StoreProvider';
-import { CalendarExportSheet, type CalendarExportState } from './CalendarExportSheet';
 
 /** Render `exportSheet` in the screen: it shows the progress and the result. */
 export function useCalendarExport(): {

@@ -6,6 +6,8 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
 import { AddSeveralScreen } from '../features/activities/AddSeveralScreen';
 import { ArchivedActivitiesScreen } from '../features/activities/ArchivedActivitiesScreen';
 import { CategoriesAndTagsScreen } from '../features/activities/CategoriesAndTagsScreen';
@@ -27,8 +29,6 @@ import { WheelSettingsScreen } from '../features/wheel/settings/WheelSettingsScr
 import { useAppState } from '../store/StoreProvider';
 import { OverlayProvider } from '../ui/overlay/OverlayProvider';
 import { useColors, useThemeScheme } from '../ui/theme/theme';
-import type { StackParamList } from './routes';
-import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { TabParamList } from './routes';
 import { AppText } from '../ui/AppText';
 import { PressableScale } from '../ui/controls/PressableScale';
 import { Icon, type IconName } from '../ui/Icon';
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../ui/theme/layout';
 import { createStylesHook } from '../ui/theme/theme';
-import type { TabParamList } from './routes';
 
 const TAB_ICONS: Record<keyof TabParamList, IconName> = {
   Wheel: 'ferris-wheel',

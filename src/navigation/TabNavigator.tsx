@@ -1,13 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import type { StackScreenProps, TabParamList } from './routes';
+import { TabBar } from './TabBar';
 import { ActivitiesScreen } from '../features/activities/ActivitiesScreen';
 import { AutoWeekScreen } from '../features/auto-week/AutoWeekScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { StatsScreen } from '../features/stats/StatsScreen';
 import { WheelScreen } from '../features/wheel/WheelScreen';
 import { useAppState } from '../store/StoreProvider';
-import type { StackScreenProps, TabParamList } from './routes';
-import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 

@@ -1,8 +1,8 @@
 import { createContext, type ReactNode, useContext, useEffect } from 'react';
 import { useStore } from 'zustand';
-import type { AppDocument } from '../domain/schema/document';
 import type { AppActions, AppStore } from './createAppStore';
 import type { AppState } from './state';
+import type { AppDocument } from '../domain/schema/document';
 
 const AppStoreContext = createContext<AppStore | null>(null);
 

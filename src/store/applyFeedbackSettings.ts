@@ -1,5 +1,5 @@
-import type { Services } from '../services/ports/services';
 import type { AppStore } from './createAppStore';
+import type { Services } from '../services/ports/services';
 
 /** Returns services whose sound and haptics obey the user's toggles. */
 export function applyFeedbackSettings(services: Services, { stateStore }: AppStore): Services {

@@ -1,6 +1,4 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { AppDocument } from '../domain/schema/document';
-import type { Services } from '../services/ports/services';
 import { type ActivityActions, createActivityActions } from './actions/activityActions';
 import { type BillingActions, createBillingActions } from './actions/billingActions';
 import { createDataActions, type DataActions } from './actions/dataActions';
@@ -14,6 +12,8 @@ import { createWheelActions, type WheelActions } from './actions/wheelActions';
 import { startBackgroundTasks } from './backgroundTasks';
 import type { AppState } from './state';
 import { createStoreContext } from './storeContext';
+import type { AppDocument } from '../domain/schema/document';
+import type { Services } from '../services/ports/services';
 
 export type AppActions = ActivityActions &
   BillingActions &

@@ -1,9 +1,9 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import type { AppState } from './state';
+import type { StoreContext } from './storeContext';
 import { indexById } from '../domain/collections';
 import { canSchedule, getExpectedNotifications, type LocalNotification } from '../domain/notifications';
 import { createSerialQueue } from '../storage/serialQueue';
-import type { AppState } from './state';
-import type { StoreContext } from './storeContext';
 
 function selectSyncInputs({
   document,

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AppState, ClockState } from './state';
 import type { ChangeContext } from '../domain/context';
 import { toLocalDateTime } from '../domain/dates/localTime';
 import { applyDateRollover } from '../domain/rollover';
@@ -6,7 +7,6 @@ import type { AppDocument } from '../domain/schema/document';
 import { getToday } from '../domain/settings';
 import type { Services } from '../services/ports/services';
 import { createSaveQueue, type SaveQueue } from '../storage/saveQueue';
-import type { AppState, ClockState } from './state';
 
 export type DocumentChange = (document: AppDocument, context: ChangeContext) => AppDocument;
 

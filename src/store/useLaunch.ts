@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
+import { type AppStore, createAppStore } from './createAppStore';
 import type { AppDocument } from '../domain/schema/document';
 import type { Services } from '../services/ports/services';
 import { loadDocument } from '../storage/loadDocument';
-import { type AppStore, createAppStore } from './createAppStore';
 
 /** Only `ready` has a store, so nothing is saved over a file that could not be loaded. */
 export type Launch =

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { ActivityList } from './ActivityList';
 import { AppScreen } from '../../components/AppScreen';
 import { StarterSetSheet } from '../../components/StarterSetSheet';
 import { formatActivityCount } from '../../domain/format/quantities';
@@ -10,7 +11,6 @@ import { TextButton } from '../../ui/controls/TextButton';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ActionSheet, type SheetAction } from '../../ui/overlay/ActionSheet';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
-import { ActivityList } from './ActivityList';
 
 export function ActivitiesScreen(): ReactNode {
   const navigation = useNavigation();

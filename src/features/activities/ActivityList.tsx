@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { ActivityRow } from './ActivityRow';
 import { NoMatchState } from '../../components/NoMatchState';
 import {
   type ActivitySection,
@@ -17,7 +18,6 @@ import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { ContentColumn } from '../../ui/screen/ContentColumn';
 import { VirtualList } from '../../ui/screen/VirtualList';
 import { SCREEN_GUTTER, SPACING } from '../../ui/theme/layout';
-import { ActivityRow } from './ActivityRow';
 
 type ListItem = { kind: 'section'; section: ActivitySection } | { kind: 'activity'; entry: SearchEntry };
 

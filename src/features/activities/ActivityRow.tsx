@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useActivityRemoval } from './useActivityRemoval';
 import { ActivityTile } from '../../components/ActivityTile';
 import type { SearchEntry } from '../../domain/activities/activitySearch';
 import { createRange } from '../../domain/collections';
@@ -11,7 +12,6 @@ import { type SwipeAction, SwipeableRow } from '../../ui/rows/SwipeableRow';
 import { ContentColumn } from '../../ui/screen/ContentColumn';
 import { RADII } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
-import { useActivityRemoval } from './useActivityRemoval';
 
 function describeActivity({ activity, tagNames }: SearchEntry): string {
   return joinDetails([
@@ -34,28 +34,34 @@ export function ActivityRow({ entry }: { entry: SearchEntry }): ReactNode {
   ];
 
   return (
-    <SwipeableRow itemKey={activity.id} actions={swipeActions}>
-      <ContentColumn>
-        <ListRow
-          title={activity.name}
-          subtitle={describeActivity(entry)}
-          status={activity.required ? { text: 'Required', color: 'dangerText' } : undefined}
-          leading={<ActivityTile activity={activity} />}
-          trailing={
-            <View style={styles.weight}>
-              {createRange(RANGES.weight.max).map((index) => (
-                <View key={index} style={[styles.dot, index < activity.weight && styles.filledDot]} />
-              ))}
-            </View>
-          }
-          accessibilityActions={swipeActions.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={(actionName) =>
-            swipeActions.find(({ label }) => label === actionName)?.onPress()
-          }
-          onPress={() => navigation.navigate('ActivityEditor', { activityId: activity.id })}
-        />
-      </ContentColumn>
-    </SwipeableRow>
+    <SwipeableRow
+      itemKey={activity.id}
+      actions={swipeActions}
+      renderContent={(isOpen) => (
+        <ContentColumn>
+          <ListRow
+            title={activity.name}
+            subtitle={describeActivity(entry)}
+            status={activity.required ? { text: 'Required', color: 'dangerText' } : undefined}
+            leading={<ActivityTile activity={activity} />}
+            trailing={
+              <View style={styles.weight}>
+                {createRange(RANGES.weight.max).map((index) => (
+                  <View key={index} style={[styles.dot, index < activity.weight && styles.filledDot]} />
+                ))}
+              </View>
+            }
+            accessibilityActions={swipeActions.map(({ label }) => ({ name: label, label }))}
+            onAccessibilityAction={(actionName) =>
+              swipeActions.find(({ label }) => label === actionName)?.onPress()
+            }
+            onPress={() => {
+              if (!isOpen) navigation.navigate('ActivityEditor', { activityId: activity.id });
+            }}
+          />
+        </ContentColumn>
+      )}
+    />
   );
 }
 

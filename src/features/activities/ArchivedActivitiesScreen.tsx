@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useActivityRemoval } from './useActivityRemoval';
 import { ActivityTile } from '../../components/ActivityTile';
 import { AppScreen } from '../../components/AppScreen';
 import { BackButton } from '../../components/BackButton';
@@ -12,7 +13,6 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ListRow } from '../../ui/rows/ListRow';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 import { VirtualList } from '../../ui/screen/VirtualList';
-import { useActivityRemoval } from './useActivityRemoval';
 
 export function ArchivedActivitiesScreen({ navigation }: StackScreenProps<'ArchivedActivities'>): ReactNode {
   const actions = useActions();
@@ -47,7 +47,7 @@ export function ArchivedActivitiesScreen({ navigation }: StackScreenProps<'Archi
                 <>
                   <IconButton
                     label={`Restore ${activity.name}`}
-                    icon="restore"
+                    icon="archive-arrow-up-outline"
                     variant="small"
                     onPress={() =>
                       actions.runWithUndo(`Restored ${activity.name}`, () =>

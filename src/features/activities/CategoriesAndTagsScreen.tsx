@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { ColorPicker } from './ColorPicker';
 import { AppScreen } from '../../components/AppScreen';
 import { BackButton } from '../../components/BackButton';
 import { NameSheet } from '../../components/NameSheet';
@@ -15,7 +16,6 @@ import { ListRow } from '../../ui/rows/ListRow';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 import { TILE_COLORS } from '../../ui/theme/colors';
-import { ColorPicker } from './ColorPicker';
 
 export function CategoriesAndTagsScreen(): ReactNode {
   return (

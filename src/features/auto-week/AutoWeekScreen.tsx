@@ -2,6 +2,10 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PlanEditor } from './PlanEditor';
+import { PlanFooter } from './PlanFooter';
+import { PlanHeaderButtons } from './PlanHeaderButtons';
+import { PlanStatus } from './PlanStatus';
 import { AppScreen } from '../../components/AppScreen';
 import { addDays, DAYS_PER_WEEK } from '../../domain/dates/calendarDate';
 import { formatWeek } from '../../domain/format/dates';
@@ -15,10 +19,6 @@ import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 import { Row } from '../../ui/Stack';
 import { SCREEN_GUTTER, SPACING } from '../../ui/theme/layout';
-import { PlanEditor } from './PlanEditor';
-import { PlanFooter } from './PlanFooter';
-import { PlanHeaderButtons } from './PlanHeaderButtons';
-import { PlanStatus } from './PlanStatus';
 
 export function AutoWeekScreen({
   navigation: tabNavigation,

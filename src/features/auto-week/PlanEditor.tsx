@@ -1,4 +1,8 @@
 import { type ReactNode, useState } from 'react';
+import { DaySheet } from './DaySheet';
+import { WeekGrid } from './grid/WeekGrid';
+import { MOVE_ERROR_TEXTS, MoveBlockSheet } from './MoveBlockSheet';
+import { UnplacedWarning } from './UnplacedWarning';
 import { findById } from '../../domain/collections';
 import type { LocalDate } from '../../domain/dates/calendarDate';
 import type { LocalDateTime } from '../../domain/dates/localTime';
@@ -6,10 +10,6 @@ import { getMoveError } from '../../domain/planning/blockEdits';
 import type { PlanBlock, WeekPlan } from '../../domain/schema/plan';
 import { useServices } from '../../services/ServicesContext';
 import { useActions, useAppState, useDocumentField } from '../../store/StoreProvider';
-import { DaySheet } from './DaySheet';
-import { WeekGrid } from './grid/WeekGrid';
-import { MOVE_ERROR_TEXTS, MoveBlockSheet } from './MoveBlockSheet';
-import { UnplacedWarning } from './UnplacedWarning';
 
 type OpenSheet = { kind: 'day'; date: LocalDate } | { kind: 'move'; block: PlanBlock };
 

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { FocusControls } from './FocusControls';
+import { TimerDial } from './TimerDial';
 import { ActivityTile } from '../../components/ActivityTile';
 import { AppScreen } from '../../components/AppScreen';
 import { BackButton } from '../../components/BackButton';
@@ -17,8 +19,6 @@ import { useIsCompactWindow } from '../../ui/hooks/useIsCompactWindow';
 import { Mascot } from '../../ui/mascot/Mascot';
 import { Column, Row } from '../../ui/Stack';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '../../ui/theme/layout';
-import { FocusControls } from './FocusControls';
-import { TimerDial } from './TimerDial';
 
 const MAX_DIAL_SIZE = 460;
 /** A longer name gets the smaller type. */

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useProduct } from './useProduct';
 import { AppScreen } from '../../components/AppScreen';
 import { BackButton } from '../../components/BackButton';
 import { PURCHASE_TEXTS } from '../../components/purchaseTexts';
@@ -17,7 +18,6 @@ import { RowGroup } from '../../ui/rows/RowGroup';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
 import { Column } from '../../ui/Stack';
 import { TILE_COLORS } from '../../ui/theme/colors';
-import { useProduct } from './useProduct';
 
 const BENEFITS = [
   {

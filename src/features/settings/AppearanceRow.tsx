@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
+import { SettingsRow } from './SettingsRow';
 import { useActions, useDocumentField } from '../../store/StoreProvider';
 import { AppText } from '../../ui/AppText';
 import { SegmentedControl } from '../../ui/controls/SegmentedControl';
 import { Sheet } from '../../ui/overlay/Sheet';
-import { SettingsRow } from './SettingsRow';
 
 const OPTIONS = [
   { value: 'system', label: 'System' },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { SettingsRow } from './SettingsRow';
 import { useCalendarExport } from '../../components/useCalendarExport';
 import { formatWeek } from '../../domain/format/dates';
 import { formatCount, joinDetails } from '../../domain/format/quantities';
@@ -7,7 +8,6 @@ import { getPlannableWeekStarts } from '../../domain/planning/drafts';
 import { findVisiblePlan } from '../../domain/planning/weekPlans';
 import { useAppState, useDocumentField } from '../../store/StoreProvider';
 import { ActionSheet, type SheetAction } from '../../ui/overlay/ActionSheet';
-import { SettingsRow } from './SettingsRow';
 
 export function CalendarExportRow(): ReactNode {
   const navigation = useNavigation();

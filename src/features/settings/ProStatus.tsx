@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { SettingsRow } from './SettingsRow';
 import { PURCHASE_TEXTS } from '../../components/purchaseTexts';
 import { useActions, useDocumentField } from '../../store/StoreProvider';
 import { AppText } from '../../ui/AppText';
@@ -10,7 +11,6 @@ import { Column } from '../../ui/Stack';
 import { TILE_COLORS } from '../../ui/theme/colors';
 import { SPACING } from '../../ui/theme/layout';
 import { createStylesHook } from '../../ui/theme/theme';
-import { SettingsRow } from './SettingsRow';
 
 export function ProCard(): ReactNode {
   const styles = useStyles();

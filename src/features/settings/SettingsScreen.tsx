@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { AppearanceRow } from './AppearanceRow';
+import { CalendarExportRow } from './CalendarExportRow';
+import { ProCard, RestorePurchasesRow } from './ProStatus';
+import { RestoreRows } from './restore/RestoreRows';
+import { SettingsRow } from './SettingsRow';
 import { AppScreen } from '../../components/AppScreen';
 import { useJsonExport } from '../../components/useJsonExport';
 import { useServices } from '../../services/ServicesContext';
@@ -7,11 +12,6 @@ import { useDocumentField } from '../../store/StoreProvider';
 import { RowGroup } from '../../ui/rows/RowGroup';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
-import { AppearanceRow } from './AppearanceRow';
-import { CalendarExportRow } from './CalendarExportRow';
-import { ProCard, RestorePurchasesRow } from './ProStatus';
-import { RestoreRows } from './restore/RestoreRows';
-import { SettingsRow } from './SettingsRow';
 
 export function SettingsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { SavedSetupRow } from './SavedSetupRow';
 import { AppScreen } from '../../components/AppScreen';
 import { BackButton } from '../../components/BackButton';
 import { NameSheet } from '../../components/NameSheet';
@@ -10,7 +11,6 @@ import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { SectionHeader } from '../../ui/rows/SectionHeader';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
-import { SavedSetupRow } from './SavedSetupRow';
 
 export function SetupsScreen(): ReactNode {
   const actions = useActions();

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { CategoryMinutes } from './CategoryMinutes';
+import { CompletionChart } from './CompletionChart';
+import { Patterns, Rankings } from './Patterns';
+import { StreakCard } from './StreakCard';
 import { AppScreen } from '../../components/AppScreen';
 import { useAppState } from '../../store/StoreProvider';
 import { Button } from '../../ui/controls/Button';
 import { EmptyState } from '../../ui/feedback/EmptyState';
 import { ScreenHeader } from '../../ui/screen/ScreenHeader';
-import { CategoryMinutes } from './CategoryMinutes';
-import { CompletionChart } from './CompletionChart';
-import { Patterns, Rankings } from './Patterns';
-import { StreakCard } from './StreakCard';
 
 export function StatsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -1,4 +1,10 @@
 import type { ReactNode } from 'react';
+import { CelebrationOverlay } from './celebration/CelebrationOverlay';
+import { WheelFooter } from './footer/WheelFooter';
+import { WheelHeader } from './header/WheelHeader';
+import { ResultCard } from './ResultCard';
+import { WheelStage } from './stage/WheelStage';
+import { useResultReveal } from './useResultReveal';
 import { AppScreen } from '../../components/AppScreen';
 import { type EmptyWheelReason, evaluateWheel } from '../../domain/wheel/eligibility';
 import { createVisibleSegments } from '../../domain/wheel/segments';
@@ -6,12 +12,6 @@ import { getPendingSpin } from '../../domain/wheel/spins';
 import { useActions, useAppState, useDocument, useToday } from '../../store/StoreProvider';
 import { useIsCompactWindow } from '../../ui/hooks/useIsCompactWindow';
 import type { PoseName } from '../../ui/mascot/poses';
-import { CelebrationOverlay } from './celebration/CelebrationOverlay';
-import { WheelFooter } from './footer/WheelFooter';
-import { WheelHeader } from './header/WheelHeader';
-import { ResultCard } from './ResultCard';
-import { WheelStage } from './stage/WheelStage';
-import { useResultReveal } from './useResultReveal';
 
 type WheelStatus = EmptyWheelReason | 'ready' | 'spinning' | 'picked' | 'focusing';
 

@@ -1,4 +1,18 @@
-import * as ExpoNotifications from 'expo-notifications';
+import {
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  dismissAllNotificationsAsync,
+  dismissNotificationAsync,
+  getExactAlarmPermissionsAsync,
+  getPermissionsAsync,
+  requestExactAlarmPermissionsAsync,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+} from 'expo-notifications';
 import { Platform } from 'react-native';
 import { type LocalNotification, TIMER_NOTIFICATION_ID } from '../../domain/notifications';
 import type { Notifications } from '../ports/notifications';
@@ -12,15 +26,15 @@ const CHANNEL_NAMES: Record<LocalNotification['channel'], string> = {
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
   for (const [channelId, name] of Object.entries(CHANNEL_NAMES)) {
-    await ExpoNotifications.setNotificationChannelAsync(channelId, {
+    await setNotificationChannelAsync(channelId, {
       name,
-      importance: ExpoNotifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
     });
   }
 }
 
 export function createExpoNotifications(): Notifications {
-  ExpoNotifications.setNotificationHandler({
+  setNotificationHandler({
     async handleNotification({ request }) {
       // In the foreground the app announces the timer's end itself.
       const isShown = request.identifier !== TIMER_NOTIFICATION_ID;
@@ -36,35 +50,35 @@ export function createExpoNotifications(): Notifications {
   return {
     async getPermission() {
       await createChannels();
-      const permission = await ExpoNotifications.getPermissionsAsync();
-      const exactAlarmPermission = await ExpoNotifications.getExactAlarmPermissionsAsync();
+      const permission = await getPermissionsAsync();
+      const exactAlarmPermission = await getExactAlarmPermissionsAsync();
       return { isGranted: permission.granted, isExact: exactAlarmPermission.granted };
     },
     async requestPermission() {
       await createChannels();
-      await ExpoNotifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
     },
     async requestExactTiming() {
-      await ExpoNotifications.requestExactAlarmPermissionsAsync();
+      await requestExactAlarmPermissionsAsync();
     },
     async scheduleNotification({ id, channel, timestamp, title, body }) {
-      await ExpoNotifications.scheduleNotificationAsync({
+      await scheduleNotificationAsync({
         identifier: id,
         content: { title, body, sound: true },
         trigger: {
-          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+          type: SchedulableTriggerInputTypes.DATE,
           date: new Date(timestamp),
           channelId: channel,
         },
       });
     },
     async cancelNotification(notificationId) {
-      await ExpoNotifications.cancelScheduledNotificationAsync(notificationId);
-      await ExpoNotifications.dismissNotificationAsync(notificationId);
+      await cancelScheduledNotificationAsync(notificationId);
+      await dismissNotificationAsync(notificationId);
     },
     async cancelAllNotifications() {
-      await ExpoNotifications.cancelAllScheduledNotificationsAsync();
-      await ExpoNotifications.dismissAllNotificationsAsync();
+      await cancelAllScheduledNotificationsAsync();
+      await dismissAllNotificationsAsync();
     },
   };
 }

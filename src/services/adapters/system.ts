@@ -1,8 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getCalendars } from 'expo-localization';
 import { AccessibilityInfo, Appearance, AppState, Linking } from 'react-native';
-import type { AppLifecycle, Clock, KeepAwake, Locale, Logger, SystemSettings } from '../ports/system';
 import { createIntlTimeZone } from './intlTimeZone';
+import type { AppLifecycle, Clock, KeepAwake, Locale, Logger, SystemSettings } from '../ports/system';
 
 const WAKE_LOCK_TAG = 'focus-timer';
 

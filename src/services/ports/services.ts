@@ -1,10 +1,10 @@
-import type { GetRandomInteger } from '../../domain/random';
 import type { Billing } from './billing';
 import type { CalendarPort } from './calendar';
 import type { Haptics, Sound } from './feedback';
 import type { FilePicker, FileStore, Sharing } from './files';
 import type { Notifications } from './notifications';
 import type { AppLifecycle, Clock, KeepAwake, Locale, Logger, SystemSettings } from './system';
+import type { GetRandomInteger } from '../../domain/random';
 
 /** Everything that the app needs from the device. An entry point supplies it. */
 export type Services = {

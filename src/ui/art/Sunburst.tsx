@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '../theme/theme';
 import { createSectorPath, listAngles } from './geometry';
+import { useColors } from '../theme/theme';
 
 const RAY_COUNT = 18;
 const RAY_HALF_ANGLE = 5;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { ILLUSTRATION_COLORS } from '../theme/colors';
 import { createSectorPath } from './geometry';
 import { getOutlineProps } from './outline';
+import { ILLUSTRATION_COLORS } from '../theme/colors';
 
 export type Sector = { color: string; startAngle: number; endAngle: number };
 
@@ -25,7 +25,7 @@ export function WheelSectors({ sectors, radius, outlineWidth }: WheelSectorsProp
     pathsByColor.set(color, (pathsByColor.get(color) ?? '') + createSectorPath(radius, startAngle, endAngle));
   }
   const outlineProps = getOutlineProps(
-    outlineWidth * Math.min(1, FULL_OUTLINE_SECTOR_COUNT / sectors.length),
+    outlineWidth * Math.min(1, FULL_OUTLINE_SECTOR_COUNT / sectors.length) ** 2,
   );
   return Array.from(pathsByColor, ([color, path]) => (
     <Path key={color} d={path} fill={color} {...outlineProps} />

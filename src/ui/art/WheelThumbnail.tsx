@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { ILLUSTRATION_COLORS } from '../theme/colors';
 import { getOutlineProps } from './outline';
 import { type Sector, WheelSectors } from './WheelSectors';
+import { ILLUSTRATION_COLORS } from '../theme/colors';
 
 export function WheelThumbnail({
   sectors,

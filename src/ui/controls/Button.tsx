@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { RaisedPressable } from './RaisedPressable';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_TARGET, SPACING } from '../theme/layout';
 import { useColors } from '../theme/theme';
-import { RaisedPressable } from './RaisedPressable';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', foreground: 'onPrimary' },
@@ -49,6 +49,7 @@ export function Button({
         variant={isCompact ? 'smallLabel' : 'button'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={isCompact ? 1.3 : 1.5}
         style={styles.label}
       >
         {pressableProps.label}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
+import { PressableScale } from './PressableScale';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, OUTLINE_WIDTH, RADII, SPACING } from '../theme/layout';
 import { createStylesHook } from '../theme/theme';
 import { MAX_FONT_SCALE } from '../theme/typography';
-import { PressableScale } from './PressableScale';
 
 type ChipProps = {
   label: string;

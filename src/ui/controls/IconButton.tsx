@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
+import { PressableScale } from './PressableScale';
 import type { ColorName } from '../theme/colors';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, OUTLINE_WIDTH, RADII } from '../theme/layout';
 import { createStylesHook } from '../theme/theme';
-import { PressableScale } from './PressableScale';
 
 type IconButtonProps = {
   label: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText';
+import { PressableScale } from './PressableScale';
 import { MIN_TOUCH_TARGET, OUTLINE_WIDTH, RADII, SPACING } from '../theme/layout';
 import { createStylesHook } from '../theme/theme';
-import { PressableScale } from './PressableScale';
 
 type SegmentedControlProps<Value> = {
   label: string;

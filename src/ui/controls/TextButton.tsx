@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../AppText';
+import { PressableScale } from './PressableScale';
 import type { ColorName } from '../theme/colors';
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, SPACING } from '../theme/layout';
-import { PressableScale } from './PressableScale';
 
 type TextButtonProps = { label: string; onPress: () => void; color?: ColorName; isDisabled?: boolean };
 

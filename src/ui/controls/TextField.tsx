@@ -2,10 +2,10 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Stack';
+import { FieldError } from './FieldError';
 import { OUTLINE_WIDTH, RADII, SPACING } from '../theme/layout';
 import { createStylesHook, useColors } from '../theme/theme';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
-import { FieldError } from './FieldError';
 
 type TextFieldProps = Omit<ComponentProps<typeof TextInput>, 'style' | 'onFocus' | 'onBlur'> & {
   /** The accessible name. */

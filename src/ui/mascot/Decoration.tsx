@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Ellipse, G, Path } from 'react-native-svg';
+import type { DecorationName } from './poses';
 import { getLineProps, getOutlineProps } from '../art/outline';
 import { ILLUSTRATION_COLORS } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import type { DecorationName } from './poses';
 
 const SPARKLES = [
   { transform: 'translate(24 160) scale(1.2)', fill: ILLUSTRATION_COLORS.yellow },

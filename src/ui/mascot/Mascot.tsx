@@ -2,23 +2,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Ellipse } from 'react-native-svg';
+import { Decoration } from './Decoration';
+import { MascotBody } from './MascotBody';
+import { MascotLimb } from './MascotLimb';
+import { type Limb, type PoseName, POSES } from './poses';
 import { ArtLayer } from '../art/ArtLayer';
 import { useLoopPhase } from '../hooks/useLoopPhase';
 import { ILLUSTRATION_COLORS } from '../theme/colors';
 import { DURATIONS } from '../theme/motion';
 import { useColors } from '../theme/theme';
-import { Decoration } from './Decoration';
-import { MascotBody } from './MascotBody';
-import { MascotLimb } from './MascotLimb';
-import { type Limb, type PoseName, POSES } from './poses';
 
 const BOUNDS = { x: 0, y: 0, width: 280, height: 290 };
 const BACKDROP_BOUNDS = { x: -12, y: 0, width: 304, height: 304 };
 const CENTER_X = 140;
 const GROUND_Y = 276;
 const LEG_LENGTH = 88;
-
-export const MASCOT_ASPECT_RATIO = BOUNDS.width / BOUNDS.height;
 
 type MascotProps = {
   pose: PoseName;
@@ -69,7 +67,10 @@ export function Mascot({
   }
 
   return (
-    <View aria-hidden style={[styles.container, { width, height: BOUNDS.height * scale }]}>
+    <View
+      aria-hidden
+      style={[styles.container, { width, height: (hasBackdrop ? BACKDROP_BOUNDS : BOUNDS).height * scale }]}
+    >
       <ArtLayer bounds={BACKDROP_BOUNDS} scale={scale}>
         {hasBackdrop && <Circle cx={CENTER_X} cy={152} r={150} fill={colors.mascotBackdrop} />}
         <Ellipse

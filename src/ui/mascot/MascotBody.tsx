@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Ellipse, G, Path } from 'react-native-svg';
+import { Eyes, Mouth, Nose } from './face';
+import type { Pose } from './poses';
 import { ArtLayer } from '../art/ArtLayer';
 import { getPolarPoint, listAngles } from '../art/geometry';
 import { getLineProps, getOutlineProps } from '../art/outline';
 import { useLoopPhase } from '../hooks/useLoopPhase';
 import { ILLUSTRATION_COLORS } from '../theme/colors';
 import { DURATIONS } from '../theme/motion';
-import { Eyes, Mouth, Nose } from './face';
-import type { Pose } from './poses';
 
 const { red, yellow, green, cream, cheek } = ILLUSTRATION_COLORS;
 

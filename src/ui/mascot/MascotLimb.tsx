@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { G, Path } from 'react-native-svg';
-import { type ArtBounds, ArtLayer } from '../art/ArtLayer';
-import { getLineProps } from '../art/outline';
 import { Glove, Shoe } from './extremities';
 import type { Limb } from './poses';
+import { type ArtBounds, ArtLayer } from '../art/ArtLayer';
+import { getLineProps } from '../art/outline';
 
 type MascotLimbProps = { limb: Limb; bounds: ArtBounds; scale: number; phase: SharedValue<number> };
 

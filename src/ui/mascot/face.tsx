@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Ellipse, G, Path } from 'react-native-svg';
+import type { EyeStyle, MouthStyle } from './poses';
 import { getLineProps, getOutlineProps } from '../art/outline';
 import { ILLUSTRATION_COLORS } from '../theme/colors';
-import type { EyeStyle, MouthStyle } from './poses';
 
 const { black, white, tongue } = ILLUSTRATION_COLORS;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../Icon';
-import { ListRow } from '../rows/ListRow';
 import { Sheet } from './Sheet';
+import { ListRow } from '../rows/ListRow';
 
 export type SheetAction = {
   label: string;

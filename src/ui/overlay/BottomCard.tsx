@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import Animated, {
   ReduceMotion,
   useAnimatedStyle,
@@ -9,10 +9,10 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Overlay } from './Overlay';
 import { MAX_CONTENT_WIDTH, OUTLINE_WIDTH, RADII, SCREEN_GUTTER, SPACING } from '../theme/layout';
 import { DURATIONS, SPRINGS } from '../theme/motion';
 import { createStylesHook } from '../theme/theme';
-import { Overlay } from './Overlay';
 
 const ENTRANCE_DISTANCE = 320;
 /** The card extends this far below the window, so that the spring's overshoot shows no gap. */
@@ -32,6 +32,7 @@ export function BottomCard(props: BottomCardProps): ReactNode {
 function AnimatedCard({ label, children }: BottomCardProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
 
@@ -50,7 +51,11 @@ function AnimatedCard({ label, children }: BottomCardProps): ReactNode {
   );
 
   return (
-    <Animated.View role="dialog" aria-label={label} style={[styles.card, entranceStyle]}>
+    <Animated.View
+      role="dialog"
+      aria-label={label}
+      style={[styles.card, { maxHeight: height - insets.top + OVERSHOOT_MARGIN }, entranceStyle]}
+    >
       <ScrollView
         bounces={false}
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
@@ -65,7 +70,6 @@ const useStyles = createStylesHook((colors) => ({
   card: {
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
-    maxHeight: '100%',
     alignSelf: 'center',
     marginTop: 'auto',
     marginBottom: -OVERSHOOT_MARGIN,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '../AppText';
-import { Button } from '../controls/Button';
 import { Sheet } from './Sheet';
+import { Button } from '../controls/Button';
 
 type ConfirmSheetProps = {
   title: string;

@@ -2,8 +2,8 @@ import { Portal } from '@gorhom/portal';
 import { type ReactNode, useContext, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
-import { DURATIONS } from '../theme/motion';
 import { RegisterOverlayContext } from './OverlayProvider';
+import { DURATIONS } from '../theme/motion';
 
 /**
  * Covers the whole window, tab bar included, while it is mounted. Its children render outside the current screen, so

@@ -8,6 +8,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../controls/IconButton';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { Row } from '../Stack';
+import { Overlay } from './Overlay';
 import {
   MAX_CONTENT_WIDTH,
   MIN_TOUCH_TARGET,
@@ -18,7 +19,6 @@ import {
 } from '../theme/layout';
 import { DURATIONS, SPRINGS } from '../theme/motion';
 import { createStylesHook } from '../theme/theme';
-import { Overlay } from './Overlay';
 
 type SheetProps = {
   title: string;

@@ -13,13 +13,14 @@ type SwipeableRowProps = {
   /** The row closes when a list recycles it for another item. */
   itemKey: string;
   actions: readonly SwipeAction[];
-  children: ReactNode;
+  /** While the row is open, a tap closes it, so the content should ignore presses. */
+  renderContent: (isOpen: boolean) => ReactNode;
 };
 
 const FOREGROUND_COLORS = { accent: 'onAccent', danger: 'onDanger' } as const;
 
 /** A swipe to the left reveals `actions`. The caller also offers them as accessibility actions. */
-export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps): ReactNode {
+export function SwipeableRow({ itemKey, actions, renderContent }: SwipeableRowProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
   const [openItemKey, setOpenItemKey] = useState<string | null>(null);
@@ -57,15 +58,13 @@ export function SwipeableRow({ itemKey, actions, children }: SwipeableRowProps):
       onSwipeableOpenStartDrag={() => setOpenItemKey(itemKey)}
       onSwipeableClose={() => setOpenItemKey(null)}
     >
-      {/* While the row is open, a tap closes it and does not reach the content. */}
-      <View style={[styles.content, openItemKey === itemKey && styles.inert]}>{children}</View>
+      <View style={styles.content}>{renderContent(openItemKey === itemKey)}</View>
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   content: { backgroundColor: colors.background },
-  inert: { pointerEvents: 'none' },
   actions: { flexDirection: 'row' },
   action: { width: 78, alignItems: 'center', justifyContent: 'center' },
   accent: { backgroundColor: colors.accent },

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { ListRow } from './ListRow';
 import { ILLUSTRATION_COLORS } from '../theme/colors';
 import { OUTLINE_WIDTH, RADII } from '../theme/layout';
 import { SPRINGS } from '../theme/motion';
 import { createStylesHook } from '../theme/theme';
-import { ListRow } from './ListRow';
 
 const THUMB_TRAVEL = 20;
 

@@ -18,6 +18,7 @@ export type ScreenProps = {
   hasSunburst?: boolean;
   /** The default lets a sunburst show through. */
   hasOpaqueFooter?: boolean;
+  hasFooterDivider?: boolean;
   /** The tab bar handles the bottom inset. */
   isAboveTabBar?: boolean;
   children: ReactNode;
@@ -30,6 +31,7 @@ export function Screen({
   layout = 'scroll',
   hasSunburst = false,
   hasOpaqueFooter = !hasSunburst,
+  hasFooterDivider = false,
   isAboveTabBar = false,
   children,
 }: ScreenProps): ReactNode {
@@ -57,7 +59,7 @@ export function Screen({
       {footer !== undefined && (
         <KeyboardStickyView enabled={!isAboveTabBar} offset={{ opened: bottomInset }}>
           <View
-            style={hasOpaqueFooter && styles.opaque}
+            style={[hasOpaqueFooter && styles.opaque, hasFooterDivider && styles.divider]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             <View style={[styles.column, styles.footer, !isAboveTabBar && styles.stackFooter]}>{footer}</View>
@@ -73,6 +75,7 @@ const useStyles = createStylesHook((colors) => ({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   body: { flex: 1 },
   scrollContent: { flexGrow: 1, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.xl },
+  divider: { paddingTop: SPACING.xs, borderTopWidth: 1, borderTopColor: colors.divider },
   opaque: { backgroundColor: colors.background },
   footer: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm },
   stackFooter: { paddingBottom: SPACING.md },

@@ -2,6 +2,7 @@
 export const DURATIONS = {
   press: 60,
   fade: 160,
+  sheetEntrance: 300,
   leverPull: 160,
   windUp: 260,
   spin: 2500,

@@ -32,10 +32,13 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
 
-/** Text that is already large grows less, so that its words still fit on a line. */
+/** Large, bold and uppercase text grows less, so that its words still fit on a line. */
 export const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   timer: 1,
   display: 1.15,
   title: 1.25,
   heading: 1.4,
+  overline: 1.5,
+  button: 1.5,
+  label: 1.6,
 };

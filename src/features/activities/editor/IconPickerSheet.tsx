@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { searchIcons } from './iconCatalog';
 import { NoMatchState } from '../../../components/NoMatchState';
 import { PressableScale } from '../../../ui/controls/PressableScale';
 import { SearchField } from '../../../ui/controls/SearchField';
@@ -8,7 +9,6 @@ import { IconTile } from '../../../ui/IconTile';
 import { Sheet } from '../../../ui/overlay/Sheet';
 import { SectionHeader } from '../../../ui/rows/SectionHeader';
 import { Row } from '../../../ui/Stack';
-import { searchIcons } from './iconCatalog';
 
 type IconPickerProps = {
   value: string;

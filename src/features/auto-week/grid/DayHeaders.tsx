@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TIME_AXIS_WIDTH } from './gridLayout';
 import { getPeriod, listDates, type LocalDate } from '../../../domain/dates/calendarDate';
 import { formatDayOfMonth, formatLongDate, formatShortWeekday } from '../../../domain/format/dates';
 import { useAppState } from '../../../store/StoreProvider';
@@ -7,7 +8,6 @@ import { AppText } from '../../../ui/AppText';
 import { PressableScale } from '../../../ui/controls/PressableScale';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '../../../ui/theme/layout';
 import { createStylesHook } from '../../../ui/theme/theme';
-import { TIME_AXIS_WIDTH } from './gridLayout';
 
 export function DayHeaders({
   weekStart,

@@ -6,12 +6,12 @@ import Animated, {
   useAnimatedStyle,
   useFrameCallback,
 } from 'react-native-reanimated';
-import type { PlanBlock } from '../../../domain/schema/plan';
-import { OUTLINE_WIDTH, RADII, SHADOW_OFFSET } from '../../../ui/theme/layout';
-import { createStylesHook } from '../../../ui/theme/theme';
 import { BlockFace } from './BlockFace';
 import { getAreaStyle, getBlockArea, getDropArea, type GridLayout } from './gridLayout';
 import { type DragValues, getDragOffsetY } from './useBlockDrag';
+import type { PlanBlock } from '../../../domain/schema/plan';
+import { OUTLINE_WIDTH, RADII, SHADOW_OFFSET } from '../../../ui/theme/layout';
+import { createStylesHook } from '../../../ui/theme/theme';
 
 /** Within this distance of the viewport's top or bottom, a drag toward that edge scrolls the grid. */
 const EDGE_SIZE = 24;

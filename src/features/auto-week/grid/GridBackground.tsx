@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getAreaStyle, getTimeArea, type GridLayout, ROWS_PER_HOUR, TIME_AXIS_WIDTH } from './gridLayout';
 import { useFormatTime } from '../../../components/useFormatTime';
 import { WEEKDAYS } from '../../../domain/dates/calendarDate';
 import { MINUTES_PER_HOUR, toMinuteOfDay } from '../../../domain/dates/timeOfDay';
@@ -7,7 +8,6 @@ import type { AvailabilityWindow } from '../../../domain/schema/plan';
 import { AppText } from '../../../ui/AppText';
 import { RADII, SPACING } from '../../../ui/theme/layout';
 import { createStylesHook } from '../../../ui/theme/theme';
-import { getAreaStyle, getTimeArea, type GridLayout, ROWS_PER_HOUR, TIME_AXIS_WIDTH } from './gridLayout';
 
 /** The columns, the free windows and the time axis. A heavier line marks where unused hours are left out. */
 export function GridBackground({

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
+import { BlockFace } from './BlockFace';
+import { getAreaStyle, getBlockArea, type GridLayout } from './gridLayout';
+import type { DragValues } from './useBlockDrag';
 import { useActivity } from '../../../components/useActivity';
 import { useFormatTime } from '../../../components/useFormatTime';
 import { getWeekday } from '../../../domain/dates/calendarDate';
@@ -9,9 +12,6 @@ import { toMinuteOfDay } from '../../../domain/dates/timeOfDay';
 import { formatWeekday } from '../../../domain/format/dates';
 import type { PlanBlock } from '../../../domain/schema/plan';
 import { DURATIONS, PRESSED_SCALE } from '../../../ui/theme/motion';
-import { BlockFace } from './BlockFace';
-import { getAreaStyle, getBlockArea, type GridLayout } from './gridLayout';
-import type { DragValues } from './useBlockDrag';
 
 const MOVE_ACTION = { name: 'move', label: 'Move' };
 

@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import type { LocalDate } from '../../../domain/dates/calendarDate';
-import type { LocalDateTime } from '../../../domain/dates/localTime';
-import type { PlanBlock, WeekPlan } from '../../../domain/schema/plan';
-import { AppText } from '../../../ui/AppText';
-import { useLayoutSize } from '../../../ui/hooks/useLayoutSize';
-import { SPACING } from '../../../ui/theme/layout';
 import { DayHeaders } from './DayHeaders';
 import { DraggedBlock } from './DraggedBlock';
 import { GridBackground } from './GridBackground';
 import { GridBlock } from './GridBlock';
 import { createGridLayout } from './gridLayout';
 import { useBlockDrag } from './useBlockDrag';
+import type { LocalDate } from '../../../domain/dates/calendarDate';
+import type { LocalDateTime } from '../../../domain/dates/localTime';
+import type { PlanBlock, WeekPlan } from '../../../domain/schema/plan';
+import { AppText } from '../../../ui/AppText';
+import { useLayoutSize } from '../../../ui/hooks/useLayoutSize';
+import { SPACING } from '../../../ui/theme/layout';
 
 const HINT_HEIGHT = 40;
 
@@ -34,7 +34,7 @@ export function WeekGrid({
 }: WeekGridProps): ReactNode {
   const { width, height, onLayout } = useLayoutSize();
   const layout = createGridLayout(plan, width, height - HINT_HEIGHT);
-  const { scrollRef, values, draggedBlock, startDrag, endDrag } = useBlockDrag(
+  const { scrollRef, scrollHandler, values, draggedBlock, startDrag, endDrag } = useBlockDrag(
     layout,
     plan.weekStart,
     onDropBlock,
@@ -47,6 +47,8 @@ export function WeekGrid({
         ref={scrollRef}
         testID="week-grid"
         onLayout={onLayout}
+        onScroll={scrollHandler}
+        scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
       >
         <View style={{ height: layout.rowCount * layout.rowHeight }}>

@@ -4,16 +4,16 @@ import {
   type AnimatedRef,
   type SharedValue,
   useAnimatedRef,
-  useScrollOffset,
+  useAnimatedScrollHandler,
   useSharedValue,
   withSpring,
 } from 'react-native-reanimated';
+import { getAreaStart, getBlockArea, getDropArea, type GridLayout } from './gridLayout';
 import type { LocalDate } from '../../../domain/dates/calendarDate';
 import type { LocalDateTime } from '../../../domain/dates/localTime';
 import type { PlanBlock } from '../../../domain/schema/plan';
 import { useServices } from '../../../services/ServicesContext';
 import { DURATIONS, SPRINGS } from '../../../ui/theme/motion';
-import { getAreaStart, getBlockArea, getDropArea, type GridLayout } from './gridLayout';
 
 /** The per-frame state of a drag. It lives on the UI thread, so a drag causes no render. */
 export type DragValues = {
@@ -26,6 +26,7 @@ export type DragValues = {
 
 type BlockDrag = {
   scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollHandler: ReturnType<typeof useAnimatedScrollHandler>;
   values: DragValues;
   draggedBlock: PlanBlock | null;
   startDrag: (block: PlanBlock) => void;
@@ -46,7 +47,8 @@ export function useBlockDrag(
 ): BlockDrag {
   const { haptics } = useServices();
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollRef);
+  const scrollOffset = useSharedValue(0);
+  const scrollHandler = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const translationX = useSharedValue(0);
   const translationY = useSharedValue(0);
   const startScrollOffset = useSharedValue(0);
@@ -76,5 +78,5 @@ export function useBlockDrag(
     returnTimerRef.current = setTimeout(() => setDraggedBlock(null), DURATIONS.dragReturn);
   }
 
-  return { scrollRef, values, draggedBlock, startDrag, endDrag };
+  return { scrollRef, scrollHandler, values, draggedBlock, startDrag, endDrag };
 }

@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { StepTitle } from './StepTitle';
+import { WindowSheet } from './WindowSheet';
 import { useFormatTime } from '../../../components/useFormatTime';
 import { removeValue } from '../../../domain/collections';
 import { WEEKDAYS } from '../../../domain/dates/calendarDate';
@@ -14,8 +16,6 @@ import { IconButton } from '../../../ui/controls/IconButton';
 import { TILE_COLORS } from '../../../ui/theme/colors';
 import { SPACING } from '../../../ui/theme/layout';
 import { createStylesHook } from '../../../ui/theme/theme';
-import { StepTitle } from './StepTitle';
-import { WindowSheet } from './WindowSheet';
 
 const WORKDAYS = WEEKDAYS.slice(0, 5);
 const PRESETS = [

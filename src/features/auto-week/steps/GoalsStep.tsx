@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StepTitle } from './StepTitle';
 import { ActivityPicker } from '../../../components/ActivityPicker';
 import { ActivityTile } from '../../../components/ActivityTile';
 import { StepperRow } from '../../../components/StepperRow';
@@ -6,7 +7,6 @@ import { formatDuration } from '../../../domain/format/quantities';
 import { RANGES } from '../../../domain/limits';
 import type { Activity } from '../../../domain/schema/activity';
 import type { Goal } from '../../../domain/schema/plan';
-import { StepTitle } from './StepTitle';
 
 /** A target of 0 removes the goal. */
 const TARGET_RANGE = { ...RANGES.targetBlocks, min: 0 };

@@ -1,5 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
+import { AvailabilityStep } from './AvailabilityStep';
+import { CapacityBar } from './CapacityBar';
+import { GoalsStep } from './GoalsStep';
+import { RulesStep } from './RulesStep';
 import { AppScreen } from '../../../components/AppScreen';
 import { BackButton } from '../../../components/BackButton';
 import { useFormExit } from '../../../components/useFormExit';
@@ -12,10 +16,6 @@ import { IconButton } from '../../../ui/controls/IconButton';
 import { PageDots } from '../../../ui/feedback/PageDots';
 import { useBackHandler } from '../../../ui/hooks/useBackHandler';
 import { ScreenHeader } from '../../../ui/screen/ScreenHeader';
-import { AvailabilityStep } from './AvailabilityStep';
-import { CapacityBar } from './CapacityBar';
-import { GoalsStep } from './GoalsStep';
-import { RulesStep } from './RulesStep';
 
 const STEPS = ['goals', 'availability', 'rules'] as const;
 

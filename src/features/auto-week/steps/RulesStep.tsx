@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StepTitle } from './StepTitle';
 import { StepperRow } from '../../../components/StepperRow';
 import type { LocalDate } from '../../../domain/dates/calendarDate';
 import { formatWeek } from '../../../domain/format/dates';
@@ -10,7 +11,6 @@ import { Checkmark } from '../../../ui/controls/Checkmark';
 import { ListRow } from '../../../ui/rows/ListRow';
 import { SectionHeader } from '../../../ui/rows/SectionHeader';
 import { SwitchRow } from '../../../ui/rows/SwitchRow';
-import { StepTitle } from './StepTitle';
 
 type RulesStepProps = {
   rules: PlanRules;

@@ -1,4 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { CompletionRow } from './CompletionRow';
+import { HeatMap } from './HeatMap';
 import { AppScreen } from '../../../components/AppScreen';
 import { BackButton } from '../../../components/BackButton';
 import { compareStrings, groupBy, sumBy } from '../../../domain/collections';
@@ -16,8 +18,6 @@ import { SectionHeader } from '../../../ui/rows/SectionHeader';
 import { ContentColumn } from '../../../ui/screen/ContentColumn';
 import { ScreenHeader } from '../../../ui/screen/ScreenHeader';
 import { VirtualList } from '../../../ui/screen/VirtualList';
-import { CompletionRow } from './CompletionRow';
-import { HeatMap } from './HeatMap';
 
 type ListItem =
   { kind: 'day'; date: LocalDate; minutes: number } | { kind: 'completion'; completion: Completion };

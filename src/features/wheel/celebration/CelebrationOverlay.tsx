@@ -2,6 +2,8 @@ import { type ReactNode, useEffect } from 'react';
 import { Pressable, useWindowDimensions } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Confetti } from './Confetti';
+import { StreakWeek } from './StreakWeek';
 import { useActivity } from '../../../components/useActivity';
 import { formatDuration } from '../../../domain/format/quantities';
 import { useServices } from '../../../services/ServicesContext';
@@ -17,8 +19,6 @@ import { Column } from '../../../ui/Stack';
 import { SCREEN_GUTTER, SPACING } from '../../../ui/theme/layout';
 import { DURATIONS, SPRINGS } from '../../../ui/theme/motion';
 import { createStylesHook } from '../../../ui/theme/theme';
-import { Confetti } from './Confetti';
-import { StreakWeek } from './StreakWeek';
 
 const MAX_MASCOT_WIDTH = 380;
 const MASCOT_ENTRANCE = ZoomIn.springify()

@@ -20,7 +20,7 @@ const GOLDEN_ANGLE = 137.5;
 const FALL_DISTANCE = 120;
 
 export function Confetti(): ReactNode {
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   useEffect(
@@ -32,7 +32,12 @@ export function Confetti(): ReactNode {
   return (
     <View aria-hidden style={styles.container}>
       {createRange(PARTICLE_COUNT).map((index) => (
-        <Particle key={index} index={index} maxRadius={width * 0.58} progress={progress} />
+        <Particle
+          key={index}
+          index={index}
+          maxRadius={Math.min(width * 0.58, height * 0.26)}
+          progress={progress}
+        />
       ))}
     </View>
   );
@@ -73,7 +78,7 @@ const styles = StyleSheet.create({
   particle: {
     position: 'absolute',
     left: '50%',
-    top: '34%',
+    top: '30%',
     width: 9,
     height: 14,
     borderRadius: 3,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { FooterRow } from './FooterRow';
 import { useRemainingSeconds } from '../../../components/useSessionValue';
 import { formatCountdown, joinDetails } from '../../../domain/format/quantities';
 import type { FocusSession } from '../../../domain/schema/history';
-import { FooterRow } from './FooterRow';
 
 export function RunningTimerRow({ session }: { session: FocusSession }): ReactNode {
   const navigation = useNavigation();

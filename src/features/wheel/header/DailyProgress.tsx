@@ -12,7 +12,7 @@ import { createStylesHook, useColors } from '../../../ui/theme/theme';
 
 /** A higher daily limit shows as a bar. */
 const MAX_DOT_COUNT = 8;
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.3;
 
 export function DailyProgress({
   completedCount,

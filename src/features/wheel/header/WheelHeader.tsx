@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { DailyProgress } from './DailyProgress';
+import { FilterSheet } from './FilterSheet';
+import { SetupSwitcherSheet } from './SetupSwitcherSheet';
 import { BUILT_IN_SETUP_NAME, getActiveSetup } from '../../../domain/setups/setups';
 import type { WheelEvaluation } from '../../../domain/wheel/eligibility';
 import { getActiveFilter } from '../../../domain/wheel/wheelFilter';
@@ -8,12 +11,10 @@ import { useAppState } from '../../../store/StoreProvider';
 import { AppText } from '../../../ui/AppText';
 import { IconButton } from '../../../ui/controls/IconButton';
 import { PressableScale } from '../../../ui/controls/PressableScale';
+import { useIsCompactWindow } from '../../../ui/hooks/useIsCompactWindow';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Stack';
 import { MIN_TOUCH_TARGET, SCREEN_GUTTER, SPACING } from '../../../ui/theme/layout';
-import { DailyProgress } from './DailyProgress';
-import { FilterSheet } from './FilterSheet';
-import { SetupSwitcherSheet } from './SetupSwitcherSheet';
 
 /** A longer setup name gets the smaller type. */
 const MAX_LARGE_TITLE_LENGTH = 9;
@@ -29,6 +30,7 @@ export function WheelHeader({
   const setupName = useAppState((state) => getActiveSetup(state.document)?.name ?? BUILT_IN_SETUP_NAME);
   const isFiltered = useAppState((state) => getActiveFilter(state.document.settings, state.today) !== null);
   const [openSheet, setOpenSheet] = useState<'switcher' | 'filter' | null>(null);
+  const isCompact = useIsCompactWindow();
   const closeSheet = () => setOpenSheet(null);
 
   return (
@@ -42,7 +44,7 @@ export function WheelHeader({
           style={styles.switcher}
         >
           <AppText
-            variant={setupName.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+            variant={isCompact || setupName.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
             numberOfLines={1}
             maxFontSizeMultiplier={1}
             style={styles.title}

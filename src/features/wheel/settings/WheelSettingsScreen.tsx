@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
+import { OddsRow, sortOddsEntries } from './OddsRow';
+import { WheelOptions } from './WheelOptions';
 import { AppScreen } from '../../../components/AppScreen';
 import { BackButton } from '../../../components/BackButton';
 import { evaluateWheel } from '../../../domain/wheel/eligibility';
 import { useDocument, useToday } from '../../../store/StoreProvider';
 import { ScreenHeader } from '../../../ui/screen/ScreenHeader';
 import { VirtualList } from '../../../ui/screen/VirtualList';
-import { OddsRow, sortOddsEntries } from './OddsRow';
-import { WheelOptions } from './WheelOptions';
 
 export function WheelSettingsScreen(): ReactNode {
   const { entries, totalWeight } = evaluateWheel(useDocument(), useToday());

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Path } from 'react-native-svg';
+import { HUB_RADIUS, WHEEL_CENTER } from './stageLayout';
+import { type SpinState, useWheelMotion } from './useWheelMotion';
+import { WheelDisc } from './WheelDisc';
 import { formatActivityCount } from '../../../domain/format/quantities';
 import { ArtLayer, getBoundsStyle, getSquareBounds } from '../../../ui/art/ArtLayer';
 import { getPolarPoint, listAngles } from '../../../ui/art/geometry';
@@ -9,9 +12,6 @@ import { getOutlineProps } from '../../../ui/art/outline';
 import { useLoopPhase } from '../../../ui/hooks/useLoopPhase';
 import { ILLUSTRATION_COLORS } from '../../../ui/theme/colors';
 import { DURATIONS } from '../../../ui/theme/motion';
-import { HUB_RADIUS, WHEEL_CENTER } from './stageLayout';
-import { type SpinState, useWheelMotion } from './useWheelMotion';
-import { WheelDisc } from './WheelDisc';
 
 const { black, red, yellow, cream } = ILLUSTRATION_COLORS;
 

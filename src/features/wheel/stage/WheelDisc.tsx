@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { getLabelLayout, LABEL_GAP, LABEL_OUTER_RADIUS } from './labelLayout';
+import { DISC_RADIUS } from './stageLayout';
 import { FULL_TURN_DEGREES, type WheelSegment } from '../../../domain/wheel/segments';
 import { AppText } from '../../../ui/AppText';
 import { getBoundsStyle, getSquareBounds } from '../../../ui/art/ArtLayer';
@@ -10,8 +12,6 @@ import { getLineProps } from '../../../ui/art/outline';
 import { WheelSectors } from '../../../ui/art/WheelSectors';
 import { Icon, resolveIconName } from '../../../ui/Icon';
 import { ILLUSTRATION_COLORS } from '../../../ui/theme/colors';
-import { getLabelLayout, LABEL_GAP, LABEL_OUTER_RADIUS } from './labelLayout';
-import { DISC_RADIUS } from './stageLayout';
 
 const BOUNDS = getSquareBounds(DISC_RADIUS + 3);
 const VIEW_BOX = `${BOUNDS.x} ${BOUNDS.y} ${BOUNDS.width} ${BOUNDS.height}`;

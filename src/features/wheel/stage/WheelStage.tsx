@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
+import { Lever } from './Lever';
+import { PrizeWheel } from './PrizeWheel';
+import { MAX_STAGE_SCALE, STAGE_HEIGHT, STAGE_WIDTH } from './stageLayout';
+import type { SpinState } from './useWheelMotion';
 import { AppText } from '../../../ui/AppText';
 import { ArtLayer, getBoundsStyle } from '../../../ui/art/ArtLayer';
 import { getOutlineProps } from '../../../ui/art/outline';
@@ -10,16 +14,12 @@ import type { PoseName } from '../../../ui/mascot/poses';
 import { ILLUSTRATION_COLORS } from '../../../ui/theme/colors';
 import { RADII, SPACING } from '../../../ui/theme/layout';
 import { createStylesHook } from '../../../ui/theme/theme';
-import { Lever } from './Lever';
-import { PrizeWheel } from './PrizeWheel';
-import { MAX_STAGE_SCALE, STAGE_HEIGHT, STAGE_WIDTH } from './stageLayout';
-import type { SpinState } from './useWheelMotion';
 
 const { black, green, yellow, cream, tan } = ILLUSTRATION_COLORS;
 
 const FLOOR_HEIGHT = 37;
 const STAND_BOUNDS = { x: 94, y: 336, width: 216, height: 184 };
-const SIGN_BOUNDS = { x: 137, y: 398, width: 130, height: 76 };
+const SIGN_BOUNDS = { x: 139, y: 398, width: 126, height: 76 };
 const SIGN_FONT_SIZE = 16;
 const SIGN_LINE_HEIGHT = 23;
 const MASCOT_BOUNDS = { x: 0, y: 376, width: 138, height: 143 };
@@ -103,5 +103,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: black,
     backgroundColor: tan,
   },
-  sign: { justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  sign: { justifyContent: 'center' },
 }));

@@ -11,9 +11,11 @@ export const PALETTE = [
 ] as const;
 
 export function getLeastUsedColor(items: readonly { color: string }[]): string {
-  const usages = PALETTE.map(({ color }) => ({
-    color,
-    count: items.filter((item) => item.color === color).length,
-  }));
+  const usages = PALETTE.map(({ color }) => ({ color, count: 0 }));
+  const usagesByColor = new Map<string, { count: number }>(usages.map((usage) => [usage.color, usage]));
+  items.forEach(({ color }) => {
+    const usage = usagesByColor.get(color);
+    if (usage) usage.count++;
+  });
   return usages.reduce((leastUsed, usage) => (usage.count < leastUsed.count ? usage : leastUsed)).color;
 }

@@ -1,5 +1,5 @@
-import type { FileStore } from '../services/ports/files';
 import { DOCUMENT_FILE_PREFIX, EXPORT_FILE_PREFIX, MAIN_FILE_NAME } from './fileNames';
+import type { FileStore } from '../services/ports/files';
 
 export async function deleteExportFiles(cacheFiles: FileStore): Promise<void> {
   for (const fileName of await cacheFiles.listFileNames()) {

@@ -1,8 +1,8 @@
+import { EXPORT_FILE_PREFIX } from './fileNames';
 import type { Moment } from '../domain/context';
 import { toIsoString, toLocalDateTime } from '../domain/dates/localTime';
 import type { AppDocument } from '../domain/schema/document';
 import type { FileStore } from '../services/ports/files';
-import { EXPORT_FILE_PREFIX } from './fileNames';
 
 /** Resolves the name of the file that it wrote. */
 export async function writeExportFile(

@@ -1,8 +1,8 @@
+import { parseDocument, type ParseFailure } from './parseDocument';
 import { clearCalendarIds } from '../domain/planning/weekPlans';
 import { type AppDocument, FREE_ENTITLEMENT } from '../domain/schema/document';
 import { findIntegrityViolations, type IntegrityViolation } from '../domain/schema/integrity';
 import type { PickedFile } from '../services/ports/files';
-import { parseDocument, type ParseFailure } from './parseDocument';
 
 export const MAX_IMPORT_MEGABYTES = 64;
 

@@ -1,5 +1,3 @@
-import { type AppDocument, createEmptyDocument } from '../domain/schema/document';
-import type { FileStore } from '../services/ports/files';
 import {
   BACKUP_FILE_NAME,
   CORRUPT_FILE_PREFIX,
@@ -9,6 +7,8 @@ import {
 } from './fileNames';
 import { parseDocument, type ParseResult } from './parseDocument';
 import { promoteTemporaryFile } from './saveDocument';
+import { type AppDocument, createEmptyDocument } from '../domain/schema/document';
+import type { FileStore } from '../services/ports/files';
 
 export type LoadResult =
   | { kind: 'loaded'; document: AppDocument }

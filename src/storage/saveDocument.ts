@@ -1,6 +1,6 @@
+import { BACKUP_FILE_NAME, MAIN_FILE_NAME, TEMPORARY_FILE_NAME } from './fileNames';
 import type { AppDocument } from '../domain/schema/document';
 import type { FileStore } from '../services/ports/files';
-import { BACKUP_FILE_NAME, MAIN_FILE_NAME, TEMPORARY_FILE_NAME } from './fileNames';
 
 export async function promoteTemporaryFile(files: FileStore): Promise<void> {
   if ((await files.listFileNames()).includes(MAIN_FILE_NAME))

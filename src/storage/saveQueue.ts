@@ -1,7 +1,7 @@
-import type { AppDocument } from '../domain/schema/document';
-import type { FileStore } from '../services/ports/files';
 import { saveDocument } from './saveDocument';
 import { createSerialQueue, type EnqueueTask } from './serialQueue';
+import type { AppDocument } from '../domain/schema/document';
+import type { FileStore } from '../services/ports/files';
 
 /** Coalesces a burst of changes, and lets an animation start before serialization blocks the JS thread. */
 export const SAVE_DELAY_MILLISECONDS = 200;

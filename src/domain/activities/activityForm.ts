@@ -3,12 +3,12 @@ import { findById, sumBy } from '../collections';
 import type { ChangeContext } from '../context';
 import { MAX_TAGS_PER_ACTIVITY } from '../limits';
 import { findByName, getNameKey, nameInputSchema } from '../names';
-import { type Activity, activitySchema } from '../schema/activity';
-import type { AppDocument } from '../schema/document';
-import { getActiveSetup, getWheelActivities } from '../setups/setups';
 import { addActivity, createDefaultFields, updateActivity } from './activities';
 import { findOrAddCategory } from './categories';
 import { findOrAddTag } from './tags';
+import { type Activity, activitySchema } from '../schema/activity';
+import type { AppDocument } from '../schema/document';
+import { getActiveSetup, getWheelActivities } from '../setups/setups';
 
 export const TAG_LIMIT_MESSAGE = `An activity can have up to ${MAX_TAGS_PER_ACTIVITY} tags.`;
 

@@ -1,7 +1,7 @@
 import { findById, groupBy, indexById } from '../collections';
 import { getSearchKey, sortByName } from '../names';
-import type { Activity, Category, Tag } from '../schema/activity';
 import { NO_CATEGORY_NAME } from './categories';
+import type { Activity, Category, Tag } from '../schema/activity';
 
 export type SearchEntry = { activity: Activity; tagNames: string[]; searchKey: string };
 

@@ -1,9 +1,9 @@
 import type { ChangeContext } from '../context';
 import { MAX_PASTED_LINES } from '../limits';
 import { getNameKey, nameInputSchema } from '../names';
+import { addActivity, createDefaultFields } from './activities';
 import type { Activity } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
-import { addActivity, createDefaultFields } from './activities';
 
 export type PastedLine = { name: string; status: 'new' | 'duplicate' | 'too-long' };
 

@@ -1,5 +1,6 @@
 import { findById } from '../collections';
 import type { ChangeContext, Moment } from '../context';
+import { getElapsedMilliseconds, getEndTimestamp, getRemainingMilliseconds } from './countdown';
 import { getLocalDate, toIsoString, toLocalDateTime } from '../dates/localTime';
 import { MILLISECONDS_PER_MINUTE, MINUTES_PER_HOUR } from '../dates/timeOfDay';
 import { addCompletion } from '../history/completions';
@@ -7,7 +8,6 @@ import type { AppDocument } from '../schema/document';
 import type { Completion, FocusSession, Spin } from '../schema/history';
 import type { PlanBlock } from '../schema/plan';
 import { getPendingSpin, hasOpenActivity, updatePendingSpin, updateSpin } from '../wheel/spins';
-import { getElapsedMilliseconds, getEndTimestamp, getRemainingMilliseconds } from './countdown';
 
 type SessionSource = Omit<FocusSession, 'startedAt' | 'pausedAt' | 'pausedMilliseconds'>;
 

@@ -1,5 +1,6 @@
 import { findById, removeById, updateById } from '../collections';
 import type { ChangeContext, Moment } from '../context';
+import { insertCompletion } from './completionIndex';
 import type { LocalDate } from '../dates/calendarDate';
 import {
   getWallClockTime,
@@ -15,7 +16,6 @@ import type { Completion } from '../schema/history';
 import { getToday } from '../settings';
 import { extendStreak, hasLapsedEarly, isInBestRun, recomputeStreak } from '../streak/streak';
 import { autoSkipPendingSpinOf, updateSpin } from '../wheel/spins';
-import { insertCompletion } from './completionIndex';
 
 /** Records `completion` and updates the streak, the plan and a one-time activity. */
 export function addCompletion(document: AppDocument, completion: Completion, moment: Moment): AppDocument {

@@ -1,12 +1,12 @@
 import { findById, removeById, updateById } from '../collections';
 import type { ChangeContext } from '../context';
+import { areOverlapping, getEndMinute, sortBlocks } from './blocks';
+import { findVisiblePlan, storeDraft } from './weekPlans';
 import { getWeekStart } from '../dates/calendarDate';
 import { isBefore, type LocalDateTime, toLocalDateTime } from '../dates/localTime';
 import { MINUTES_PER_DAY, toTimeOfDay } from '../dates/timeOfDay';
 import type { AppDocument } from '../schema/document';
 import type { PlanBlock, WeekPlan } from '../schema/plan';
-import { areOverlapping, getEndMinute, sortBlocks } from './blocks';
-import { findVisiblePlan, storeDraft } from './weekPlans';
 
 export type MoveError = 'done' | 'past' | 'outside-week' | 'occupied';
 

@@ -1,8 +1,8 @@
+import { getBlockStart } from './blocks';
 import type { LocalDate } from '../dates/calendarDate';
 import { type TimeZone, toTimestamp } from '../dates/localTime';
 import { MILLISECONDS_PER_MINUTE } from '../dates/timeOfDay';
 import type { PlanBlock, WeekPlan } from '../schema/plan';
-import { getBlockStart } from './blocks';
 
 export type EventDetails = { title: string; notes: string; startTimestamp: number; endTimestamp: number };
 

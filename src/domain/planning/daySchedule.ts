@@ -1,6 +1,6 @@
+import { SLOT_MINUTES } from './blocks';
 import type { PlanRules, UnplacedReason } from '../schema/plan';
 import type { BlockMinutes } from '../schema/primitives';
-import { SLOT_MINUTES } from './blocks';
 
 export type PlannerGoal = {
   activityId: string;

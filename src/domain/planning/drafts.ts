@@ -1,16 +1,16 @@
 import { indexById } from '../collections';
 import type { ChangeContext, Moment } from '../context';
+import { mergeWindows } from './availability';
+import { sortBlocks } from './blocks';
+import type { PlannerGoal } from './daySchedule';
+import { generateWeekPlan } from './generateWeekPlan';
+import { findSavedPlan, findVisiblePlan, storeDraft } from './weekPlans';
 import { addDays, DAYS_PER_WEEK, getWeekStart, type LocalDate } from '../dates/calendarDate';
 import { toLocalDateTime } from '../dates/localTime';
 import type { Activity } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 import type { Goal, PlanBlock, WeekPlan } from '../schema/plan';
 import { getActiveSetup } from '../setups/setups';
-import { mergeWindows } from './availability';
-import { sortBlocks } from './blocks';
-import type { PlannerGoal } from './daySchedule';
-import { generateWeekPlan } from './generateWeekPlan';
-import { findSavedPlan, findVisiblePlan, storeDraft } from './weekPlans';
 
 /** What the user enters in the three steps. */
 export type PlanParameters = Pick<WeekPlan, 'goals' | 'availability' | 'rules'>;

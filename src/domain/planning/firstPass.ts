@@ -1,5 +1,3 @@
-import { DAYS_PER_WEEK } from '../dates/calendarDate';
-import type { PlanRules } from '../schema/plan';
 import {
   copyDaySchedule,
   countGoalBlocks,
@@ -8,6 +6,8 @@ import {
   type PlannerGoal,
 } from './daySchedule';
 import { countUnplacedBlocks, type WeekSchedule } from './weekSchedule';
+import { DAYS_PER_WEEK } from '../dates/calendarDate';
+import type { PlanRules } from '../schema/plan';
 
 /** Days from `day` to the nearest day that already has `goal`. */
 function getDistanceToGoal(day: DaySchedule, goalDays: readonly DaySchedule[]): number {

@@ -1,6 +1,5 @@
 import { WEEKDAYS } from '../dates/calendarDate';
 import { type GetRandomInteger, shuffleItems } from '../random';
-import type { UnplacedGoal } from '../schema/plan';
 import { type Placement, sortBlocks } from './blocks';
 import { getUnplacedReason } from './daySchedule';
 import { runFirstPass } from './firstPass';
@@ -13,6 +12,7 @@ import {
   type PlannerInput,
   type WeekSchedule,
 } from './weekSchedule';
+import type { UnplacedGoal } from '../schema/plan';
 
 export type PlannerResult = { placements: Placement[]; unplacedGoals: UnplacedGoal[] };
 

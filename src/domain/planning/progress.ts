@@ -1,11 +1,11 @@
 import { findById } from '../collections';
+import { areOverlapping, getEndMinute, sortBlocks } from './blocks';
+import { findSavedPlan } from './weekPlans';
 import { getWeekStart, type LocalDate } from '../dates/calendarDate';
 import { isBefore, type LocalDateTime } from '../dates/localTime';
 import type { AppDocument } from '../schema/document';
 import type { Completion } from '../schema/history';
 import type { PlanBlock, WeekPlan } from '../schema/plan';
-import { areOverlapping, getEndMinute, sortBlocks } from './blocks';
-import { findSavedPlan } from './weekPlans';
 
 function listOpenBlocks(plans: readonly WeekPlan[], date: LocalDate): PlanBlock[] {
   const blocks = findSavedPlan(plans, getWeekStart(date))?.blocks ?? [];

@@ -1,8 +1,8 @@
 import { getItemAt, sumBy } from '../collections';
 import { type GetRandomInteger, shuffleItems } from '../random';
-import type { PlanRules } from '../schema/plan';
 import { copyDaySchedule, type DaySchedule, insertBlock, type PlannerGoal } from './daySchedule';
 import { countUnplacedBlocks, type WeekSchedule } from './weekSchedule';
+import type { PlanRules } from '../schema/plan';
 
 const MAX_ROUNDS = 1000;
 /** Bounds the time spent on a large week that cannot be fully placed. */

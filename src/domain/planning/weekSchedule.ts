@@ -1,8 +1,4 @@
 import { createRange, sumBy } from '../collections';
-import { addDays, type LocalDate, WEEKDAYS } from '../dates/calendarDate';
-import type { LocalDateTime } from '../dates/localTime';
-import { MINUTES_PER_DAY, toMinuteOfDay, toTimeOfDay } from '../dates/timeOfDay';
-import type { AvailabilityWindow, PlanRules } from '../schema/plan';
 import { mergeWindows } from './availability';
 import { getEndMinute, type Placement, SLOT_MINUTES, sortBlocks } from './blocks';
 import {
@@ -12,6 +8,10 @@ import {
   type PlannerGoal,
   type SlotSpan,
 } from './daySchedule';
+import { addDays, type LocalDate, WEEKDAYS } from '../dates/calendarDate';
+import type { LocalDateTime } from '../dates/localTime';
+import { MINUTES_PER_DAY, toMinuteOfDay, toTimeOfDay } from '../dates/timeOfDay';
+import type { AvailabilityWindow, PlanRules } from '../schema/plan';
 
 export type PlannerInput = {
   weekStart: LocalDate;

@@ -2,8 +2,8 @@ import { addActivity, type ActivityFields, createDefaultFields } from '../activi
 import { findOrAddCategory } from '../activities/categories';
 import type { ChangeContext } from '../context';
 import { findByName } from '../names';
-import type { AppDocument } from '../schema/document';
 import { activateSetup, createSetup, updateSetup } from './setups';
+import type { AppDocument } from '../schema/document';
 
 export type StarterSet = {
   name: string;

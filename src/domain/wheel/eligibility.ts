@@ -1,12 +1,12 @@
 import { incrementCount, sumBy } from '../collections';
+import { getRejectedActivityIds } from './spins';
+import { getActiveFilter, matchesFilter } from './wheelFilter';
 import type { LocalDate } from '../dates/calendarDate';
 import { getCompletionsOnDate } from '../history/completionIndex';
 import type { Activity } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 import type { WheelFilter } from '../schema/settings';
 import { getActiveSetup, getDailyLimit } from '../setups/setups';
-import { getRejectedActivityIds } from './spins';
-import { getActiveFilter, matchesFilter } from './wheelFilter';
 
 export type ExclusionReason =
   | 'archived'

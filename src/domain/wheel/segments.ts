@@ -1,7 +1,7 @@
 import { findById, indexById, sumBy } from '../collections';
+import { getPendingSpin } from './spins';
 import type { Activity } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
-import { getPendingSpin } from './spins';
 
 export const FULL_TURN_DEGREES = 360;
 

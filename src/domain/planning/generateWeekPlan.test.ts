@@ -70,13 +70,11 @@ const arbitraryInput = fc.record({
     )
     .map((goals) => goals.map((goal, index) => ({ ...goal, activityId: `goal-${index}` }))),
   availability: fc.array(
-    fc
-      .tuple(fc.nat(6), fc.nat(95), fc.integer({ min: 1, max: 12 }))
-      .map(([weekday, slot, length]) => ({
-        weekday,
-        start: toTimeOfDay(slot * 15),
-        end: toTimeOfDay(Math.min(96, slot + length) * 15),
-      })),
+    fc.tuple(fc.nat(6), fc.nat(95), fc.integer({ min: 1, max: 12 })).map(([weekday, slot, length]) => ({
+      weekday,
+      start: toTimeOfDay(slot * 15),
+      end: toTimeOfDay(Math.min(96, slot + length) * 15),
+    })),
     { maxLength: 12 },
   ),
   rules: fc.record({

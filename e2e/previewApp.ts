@@ -29,10 +29,9 @@ export class PreviewApp {
     await this.page.getByRole('button').first().waitFor();
   }
 
-  /** Opens the preview on the stored data, after `change` has edited it. */
-  async reopenWith(change: (document: Record<string, unknown>) => void) {
-    const document = await this.readDocument();
-    change(document);
+  /** Opens the preview on the stored data, with `fields` replaced. */
+  async reopenWith(fields: Record<string, unknown>) {
+    const document = { ...(await this.readDocument()), ...fields };
     await this.page.evaluate(
       (text) => localStorage.setItem('whirligig.json', text),
       JSON.stringify(document),

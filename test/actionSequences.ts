@@ -1,10 +1,10 @@
 import fc from 'fast-check';
+import { createTestStore } from './createTestStore';
+import { buildDocument, buildPlan } from './factories';
 import { createActivityForm } from '../src/domain/activities/activityForm';
 import { addDays, getWeekStart } from '../src/domain/dates/calendarDate';
 import { findVisiblePlan } from '../src/domain/planning/weekPlans';
 import { STARTER_SETS } from '../src/domain/setups/starterSets';
-import { createTestStore } from './createTestStore';
-import { buildDocument, buildPlan } from './factories';
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
 

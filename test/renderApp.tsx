@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { createTestServices } from './createTestStore';
 import { App } from '../src/App';
 import { MAIN_FILE_NAME } from '../src/storage/fileNames';
@@ -9,16 +10,16 @@ export async function advanceTime(milliseconds) {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
-export async function launchApp(services) {
-  await render(<App services={services} />);
+export async function launchApp(services, wrapper) {
+  await render(<App services={services} />, { wrapper });
   await advanceTime(0);
 }
 
 /** Renders the real app on fake services. Without `document` it is a fresh install. */
-export async function renderApp(document, { configure, ...clockOptions } = {}) {
+export async function renderApp(document, { configure, wrapper, ...clockOptions } = {}) {
   const services = createTestServices(document, clockOptions);
   configure?.(services);
-  await launchApp(services);
+  await launchApp(services, wrapper);
   return services;
 }
 
@@ -77,6 +78,26 @@ export async function typeText(label, text) {
 
 export async function runAccessibilityAction(name, actionName) {
   await fireEvent(getButton(name), 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+/** Starts the pan gesture with this `testID`. */
+export async function beginDrag(testId) {
+  const gesture = createGestureController(testId);
+  await act(async () => {
+    gesture.begin();
+    gesture.activate();
+  });
+  return gesture;
+}
+
+/** `ending` is `end` or `cancel`. */
+export async function runDrag(testId, translation, ending = 'end') {
+  const gesture = await beginDrag(testId);
+  await act(async () => {
+    gesture.update(translation);
+    gesture[ending](translation);
+  });
+  await advanceTime(0);
 }
 
 export async function waitForSpin() {

@@ -2,8 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
 import { Notices } from './Notices';
-import { ScreenFocusContext } from '../ui/hooks/useLoopPhase';
 import { Screen, type ScreenProps } from '../ui/screen/Screen';
+import { ScreenFocusContext } from '../ui/screen/ScreenFocusContext';
 import { Column } from '../ui/Stack';
 
 type AppScreenProps = Omit<ScreenProps, 'isAboveTabBar' | 'hasFooterDivider'> & {

@@ -1,7 +1,8 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
 import { getRemainingMilliseconds, getRemainingSeconds } from '../domain/focus/countdown';
 import type { FocusSession } from '../domain/schema/history';
 import { useServices } from '../services/ServicesContext';
+import { ScreenFocusContext } from '../ui/screen/ScreenFocusContext';
 
 const POLL_INTERVAL_MILLISECONDS = 250;
 
@@ -11,13 +12,14 @@ export function useSessionValue<Value extends number | boolean>(
   getValue: (session: FocusSession, timestamp: number) => Value,
 ): Value {
   const { clock } = useServices();
-  const isRunning = session.pausedAt === null;
+  const isScreenFocused = useContext(ScreenFocusContext);
+  const isPolling = session.pausedAt === null && isScreenFocused;
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const interval = isRunning ? setInterval(onChange, POLL_INTERVAL_MILLISECONDS) : undefined;
+      const interval = isPolling ? setInterval(onChange, POLL_INTERVAL_MILLISECONDS) : undefined;
       return () => clearInterval(interval);
     },
-    [isRunning],
+    [isPolling],
   );
   return useSyncExternalStore(subscribe, () => getValue(session, clock.getTimestamp()));
 }

@@ -1,8 +1,8 @@
-import { buildCompletion, buildContext, buildDocument, buildPlannedDocument } from '../../test/factories';
 import { createRange } from './collections';
 import { toIsoString } from './dates/localTime';
 import { toTimeOfDay } from './dates/timeOfDay';
 import { getExpectedNotifications } from './notifications';
+import { buildCompletion, buildContext, buildDocument, buildPlannedDocument } from '../../test/factories';
 
 function listInstants(document, contextOptions) {
   return getExpectedNotifications(document, buildContext(contextOptions)).map(({ timestamp }) =>

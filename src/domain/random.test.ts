@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { getPropertyOptions } from '../../test/propertyOptions';
-import { createSeededRandom } from '../../test/seededRandom';
 import { createRange, sumBy } from './collections';
 import { createRandomIntegerSource, pickWeightedItem } from './random';
+import { getPropertyOptions } from '../../test/propertyOptions';
+import { createSeededRandom } from '../../test/seededRandom';
 
 test('W2: draws 0, 1 and 2 pick each of three equal activities once', () => {
   const items = ['A', 'B', 'C'].map((name) => ({ name, weight: 1 }));

@@ -1,6 +1,6 @@
+import { readImportFile } from './importDocument';
 import { createPickedFile } from '../../test/fakes/fakeServices';
 import documentV1 from '../../test/fixtures/document-v1.json';
-import { readImportFile } from './importDocument';
 
 const TEXT = JSON.stringify(documentV1);
 

@@ -1,8 +1,8 @@
+import { BACKUP_FILE_NAME, MAIN_FILE_NAME, TEMPORARY_FILE_NAME } from './fileNames';
+import { loadDocument } from './loadDocument';
 import { buildActivity, buildCompletion, buildDocument } from '../../test/factories';
 import { createFakeFileStore } from '../../test/fakes/fakeFileStore';
 import documentV1 from '../../test/fixtures/document-v1.json';
-import { BACKUP_FILE_NAME, MAIN_FILE_NAME, TEMPORARY_FILE_NAME } from './fileNames';
-import { loadDocument } from './loadDocument';
 
 const OLD_DOCUMENT = buildDocument({ activities: [buildActivity({ name: 'Old' })] });
 const NEW_DOCUMENT = buildDocument({ activities: [buildActivity({ name: 'New' })] });

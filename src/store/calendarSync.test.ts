@@ -1,7 +1,7 @@
+import { createAppStore } from './createAppStore';
 import { createTestStore } from '../../test/createTestStore';
 import { buildPlannedDocument, TODAY } from '../../test/factories';
 import { toIsoString } from '../domain/dates/localTime';
-import { createAppStore } from './createAppStore';
 
 function exportWeek({ actions }, weekStart = TODAY) {
   return actions.exportPlan(weekStart, jest.fn());

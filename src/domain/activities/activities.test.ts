@@ -11,10 +11,10 @@ import {
   buildSpin,
 } from '../../../test/factories';
 import { PALETTE } from '../palette';
-import { addStarterSet, STARTER_SETS } from '../setups/starterSets';
 import { addActivity, archiveActivity, createDefaultFields, deleteActivity } from './activities';
 import { createActivityForm, createActivityFormSchema } from './activityForm';
 import { createSearchIndex, searchActivities } from './activitySearch';
+import { addStarterSet, STARTER_SETS } from '../setups/starterSets';
 
 describe('deleteActivity', () => {
   const activity = buildActivity();

@@ -1,5 +1,5 @@
-import { buildActivity } from '../../../test/factories';
 import { parsePastedList } from './pastedList';
+import { buildActivity } from '../../../test/factories';
 
 const NAMES = ['Read', 'Café run', '🎸 Guitar'];
 

@@ -1,6 +1,6 @@
+import { getLocalDate, toIsoString, toTimestamp } from './localTime';
 import { createIntlTimeZone } from '../../services/adapters/intlTimeZone';
 import { formatTime, formatWeek } from '../format/dates';
-import { getLocalDate, toIsoString, toTimestamp } from './localTime';
 
 const NEW_YORK = createIntlTimeZone('America/New_York');
 

@@ -1,3 +1,8 @@
+import { mergeWindows } from './availability';
+import { moveBlock, removeBlock } from './blockEdits';
+import { generateDraft, getInitialParameters } from './drafts';
+import { findNextBlock, markBlocksDone } from './progress';
+import { findDraftPlan, findSavedPlan, saveDraft } from './weekPlans';
 import {
   buildActivity,
   buildBlock,
@@ -8,11 +13,6 @@ import {
   buildPlannedDocument,
   TODAY,
 } from '../../../test/factories';
-import { mergeWindows } from './availability';
-import { moveBlock, removeBlock } from './blockEdits';
-import { generateDraft, getInitialParameters } from './drafts';
-import { findNextBlock, markBlocksDone } from './progress';
-import { findDraftPlan, findSavedPlan, saveDraft } from './weekPlans';
 
 const NEXT_MONDAY = '2027-01-18';
 

@@ -1,4 +1,7 @@
 import fc from 'fast-check';
+import { runFirstPass } from './firstPass';
+import { generateWeekPlan } from './generateWeekPlan';
+import { countUnplacedBlocks, createBaseSchedule } from './weekSchedule';
 import plannerCases from '../../../test/fixtures/planner-cases.json';
 import { listBrokenRules } from '../../../test/planRules';
 import { getPropertyOptions } from '../../../test/propertyOptions';
@@ -6,9 +9,6 @@ import { createSeededRandom } from '../../../test/seededRandom';
 import { createRange, groupBy } from '../collections';
 import { WEEKDAYS } from '../dates/calendarDate';
 import { toTimeOfDay } from '../dates/timeOfDay';
-import { runFirstPass } from './firstPass';
-import { generateWeekPlan } from './generateWeekPlan';
-import { countUnplacedBlocks, createBaseSchedule } from './weekSchedule';
 
 const MONDAY = '2027-01-11';
 const RULES = { maxBlocksPerDay: 8, maxConsecutive: 2, spread: true };

@@ -1,3 +1,4 @@
+import { evaluateWheel } from './eligibility';
 import {
   buildActivity,
   buildCompletion,
@@ -7,7 +8,6 @@ import {
   TODAY,
   YESTERDAY,
 } from '../../../test/factories';
-import { evaluateWheel } from './eligibility';
 
 function getReasons(documentFields) {
   return evaluateWheel(buildDocument(documentFields), TODAY).entries.map((entry) => entry.exclusionReason);

@@ -1,6 +1,4 @@
 import fc from 'fast-check';
-import { buildActivity, buildCategory, buildDocument, buildSpin } from '../../../test/factories';
-import { getPropertyOptions } from '../../../test/propertyOptions';
 import {
   createSegments,
   createVisibleSegments,
@@ -8,6 +6,8 @@ import {
   getStopAngle,
   getTargetRotation,
 } from './segments';
+import { buildActivity, buildCategory, buildDocument, buildSpin } from '../../../test/factories';
+import { getPropertyOptions } from '../../../test/propertyOptions';
 
 function createWeightedSegments(weights) {
   return createSegments(

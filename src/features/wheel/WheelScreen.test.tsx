@@ -1,5 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
-import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import {
   buildActivity,
@@ -22,22 +21,13 @@ import {
   renderApp,
   restartApp,
   resumeAppAt,
+  runDrag,
   waitForSpin,
 } from '../../../test/renderApp';
 import { createRange } from '../../domain/collections';
 import { getPointerAngle } from '../../domain/wheel/segments';
 
 const ONE_ACTIVITY = buildDocument({ activities: [buildActivity({ name: 'Read' })] });
-
-async function dragLever(translationY, ending) {
-  const gesture = createGestureController('lever');
-  await act(async () => {
-    gesture.begin();
-    gesture.activate();
-    gesture.update({ translationY });
-    gesture[ending]({ translationY });
-  });
-}
 
 describe('spinning', () => {
   test.each([
@@ -106,7 +96,7 @@ describe('spinning', () => {
   ])('%s', async (_name, translationY, ending, expectedSpinCount) => {
     const services = await renderApp(ONE_ACTIVITY);
 
-    await dragLever(translationY, ending);
+    await runDrag('lever', { translationY }, ending);
 
     expect((await readStoredDocument(services)).spins).toHaveLength(expectedSpinCount);
   });

@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import {
   cancelAnimation,
   Easing,
@@ -8,8 +8,7 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-
-export const ScreenFocusContext = createContext(true);
+import { ScreenFocusContext } from '../screen/ScreenFocusContext';
 
 /** Runs from 0 to 1 repeatedly. Rests at 0 when disabled, on an unfocused screen, and under reduced motion. */
 export function useLoopPhase(cycleMilliseconds: number, isEnabled: boolean): SharedValue<number> {

@@ -1,5 +1,5 @@
-import { PALETTE } from '../../domain/palette';
 import { HEAT_COLORS, ILLUSTRATION_COLORS, THEME_COLORS, TILE_COLORS } from './colors';
+import { PALETTE } from '../../domain/palette';
 
 const MIN_CONTRAST = 4.5;
 

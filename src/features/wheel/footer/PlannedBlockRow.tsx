@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { FooterRow } from './FooterRow';
 import { useFormatTime } from '../../../components/useFormatTime';
 import { toMinuteOfDay } from '../../../domain/dates/timeOfDay';
 import type { PlanBlock } from '../../../domain/schema/plan';
 import { useActions } from '../../../store/StoreProvider';
-import { FooterRow } from './FooterRow';
 
 export function PlannedBlockRow({ block, isDisabled }: { block: PlanBlock; isDisabled: boolean }): ReactNode {
   const navigation = useNavigation();

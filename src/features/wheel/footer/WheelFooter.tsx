@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { EmptyWheelActions } from './EmptyWheelActions';
+import { PlannedBlockRow } from './PlannedBlockRow';
+import { RunningTimerRow } from './RunningTimerRow';
 import { findById } from '../../../domain/collections';
 import { joinDetails } from '../../../domain/format/quantities';
 import { findNextBlock } from '../../../domain/planning/progress';
@@ -11,9 +14,6 @@ import { Chip } from '../../../ui/controls/Chip';
 import { useIsCompactWindow } from '../../../ui/hooks/useIsCompactWindow';
 import { Row } from '../../../ui/Stack';
 import { TILE_COLORS } from '../../../ui/theme/colors';
-import { EmptyWheelActions } from './EmptyWheelActions';
-import { PlannedBlockRow } from './PlannedBlockRow';
-import { RunningTimerRow } from './RunningTimerRow';
 
 type WheelFooterProps = { emptyReason: EmptyWheelReason | null; isDisabled: boolean };
 

@@ -1,5 +1,5 @@
-import { createRange } from '../../../domain/collections';
 import { getLabelLayout, LABEL_GAP, LABEL_OUTER_RADIUS } from './labelLayout';
+import { createRange } from '../../../domain/collections';
 
 /** The angle that something `height` wide covers at `radius`. */
 function getCoveredAngle(height, radius) {

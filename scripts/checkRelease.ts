@@ -1,7 +1,7 @@
 /** Fails if a production bundle contains development code or is too large, or if the native permissions changed. */
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 const BUILD_DIRECTORY = 'dist/native';
@@ -60,15 +60,8 @@ function checkSizes(): void {
 }
 
 function checkBundledSources(): void {
-  execSync(
-    `npx expo export --platform ios --platform android --no-bytecode --source-maps --output-dir ${SOURCE_MAP_DIRECTORY}`,
-  );
   for (const platform of PLATFORMS) {
-    const directory = path.join(SOURCE_MAP_DIRECTORY, '_expo/static/js', platform);
-    const mapNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.map'));
-    const sources = mapNames.flatMap(
-      (fileName) => readJson<{ sources: string[] }>(path.join(directory, fileName)).sources,
-    );
+    const { sources } = readJson<{ sources: string[] }>(path.join(SOURCE_MAP_DIRECTORY, `${platform}.map`));
     assert(sources.includes('/src/App.tsx'), `The ${platform} source map does not list /src/App.tsx`);
     assert.deepEqual(
       sources.filter((source) => /^\/(dev|test|e2e|benchmarks)\/|^\/src\/.*\.test\./.test(source)),

@@ -48,6 +48,17 @@ test('a swipe to the left reveals Delete', async ({ app, page }) => {
   await expect(app.getText('Deleted Walk')).toBeVisible();
 });
 
+test('a row that was archived by a swipe opens again after Undo', async ({ app, page }) => {
+  await app.open('scenario=sample');
+  await app.openTab('Activities');
+  await app.beginDrag(app.getControl('Stretch'), { x: -150, y: 0 });
+  await page.mouse.up();
+
+  await app.press('Archive', 'Undo', 'Stretch');
+
+  await expect(app.getControl('Name', 'textbox')).toHaveValue('Stretch');
+});
+
 test('a held block can be dragged to another day', async ({ app, page }) => {
   await app.open('scenario=planned');
   await app.openTab('Auto-Week');

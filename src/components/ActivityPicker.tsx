@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { NoMatchState } from './NoMatchState';
-import { createSearchIndex, searchActivities } from '../domain/activities/activitySearch';
+import { useSearchIndex } from './useSearchIndex';
+import { searchActivities } from '../domain/activities/activitySearch';
 import type { Activity } from '../domain/schema/activity';
-import { useDocumentField } from '../store/StoreProvider';
 import { Button } from '../ui/controls/Button';
 import { SearchField } from '../ui/controls/SearchField';
 import { EmptyState } from '../ui/feedback/EmptyState';
@@ -18,19 +18,8 @@ type ActivityPickerProps = { header: ReactNode; renderRow: (activity: Activity) 
 /** A searchable list of the unarchived activities, by name. */
 export function ActivityPicker({ header, renderRow }: ActivityPickerProps): ReactNode {
   const navigation = useNavigation();
-  const activities = useDocumentField('activities');
-  const categories = useDocumentField('categories');
-  const tags = useDocumentField('tags');
+  const index = useSearchIndex();
   const [query, setQuery] = useState('');
-  const index = useMemo(
-    () =>
-      createSearchIndex(
-        activities.filter((activity) => !activity.archived),
-        categories,
-        tags,
-      ),
-    [activities, categories, tags],
-  );
 
   return (
     <VirtualList

@@ -32,6 +32,12 @@ test.each([
   ['truncated', TEXT.slice(0, TEXT.lastIndexOf('}', 4000) + 1)],
   ['not-json', 'name,weight\nRead,3'],
   ['not-a-document', '[1, 2]'],
+  ['not-a-document', '{"name":"another app"}'],
+  ['invalid-value', serializeWith({ schemaVersion: '1' })],
+  [
+    'dangling-reference',
+    serializeWith({ spins: [{ ...documentV1.spins[0], activityId: 'missing', outcome: 'pending' }] }),
+  ],
   ['not-utf8', Uint8Array.of(0xff, 0xfe, 0x7b, 0x00)],
   ['newer-version', serializeWith({ schemaVersion: 2 })],
   ['invalid-value', serializeWith({ streak: { current: -1, best: 0, lastQualifyingDate: null } })],

@@ -12,7 +12,7 @@ export type ParseFailure =
 
 export type ParseResult = { kind: 'parsed'; document: AppDocument } | ParseFailure;
 
-const versionSchema = z.object({ schemaVersion: z.number() });
+const versionSchema = z.object({ schemaVersion: z.unknown().nonoptional() });
 const compiledDocumentSchema = z.compile(documentSchema);
 
 function countOccurrences(text: string, character: string): number {
@@ -38,7 +38,7 @@ export function parseDocument(text: string): ParseResult {
 
   const version = versionSchema.safeParse(json);
   if (!version.success) return { kind: 'not-a-document' };
-  if (version.data.schemaVersion > SCHEMA_VERSION) return { kind: 'newer-version' };
+  if (Number(version.data.schemaVersion) > SCHEMA_VERSION) return { kind: 'newer-version' };
 
   const result = compiledDocumentSchema.safeParse(json);
   if (!result.success) return { kind: 'invalid-value', path: result.error.issues[0]?.path ?? [] };

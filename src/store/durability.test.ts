@@ -91,6 +91,18 @@ test('a restore that cannot be saved keeps the current document', async () => {
   expect(getDocument()).toEqual(OLD_DOCUMENT);
 });
 
+test('a double tap on Replace keeps the old data as the previous document', async () => {
+  const { actions } = createTestStore(OLD_DOCUMENT);
+
+  const results = await Promise.all([
+    actions.replaceDocument(NEW_DOCUMENT),
+    actions.replaceDocument(NEW_DOCUMENT),
+  ]);
+
+  expect(results).toEqual([true, true]);
+  expect(await actions.readPreviousDocument()).toEqual(OLD_DOCUMENT);
+});
+
 test('a burst of 20 changes writes once', async () => {
   const { actions, services } = createTestStore(OLD_DOCUMENT);
 

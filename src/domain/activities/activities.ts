@@ -4,13 +4,10 @@ import { toIsoString } from '../dates/localTime';
 import { abandonSession } from '../focus/session';
 import { getLeastUsedColor } from '../palette';
 import { markPlansChanged, removeActivityFromPlans } from '../planning/weekPlans';
-import type { Activity } from '../schema/activity';
+import type { Activity, ActivityFields } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 import { getActiveSetup, updateSetup } from '../setups/setups';
 import { autoSkipPendingSpinOf } from '../wheel/spins';
-
-/** The fields that the user edits. */
-export type ActivityFields = Omit<Activity, 'id' | 'archived' | 'createdAt' | 'updatedAt' | 'excludedDate'>;
 
 export function createDefaultFields(document: Pick<AppDocument, 'activities'>): ActivityFields {
   return {

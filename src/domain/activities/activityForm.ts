@@ -6,30 +6,19 @@ import { findByName, getNameKey, nameInputSchema } from '../names';
 import { addActivity, createDefaultFields, updateActivity } from './activities';
 import { findOrAddCategory } from './categories';
 import { findOrAddTag } from './tags';
-import { type Activity, activitySchema } from '../schema/activity';
+import { type Activity, editableFieldsSchema } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 import { getActiveSetup, getWheelActivities } from '../setups/setups';
 
 export const TAG_LIMIT_MESSAGE = `An activity can have up to ${MAX_TAGS_PER_ACTIVITY} tags.`;
 
 /** The form holds its category and tags by name, so that new ones are stored only with the activity. */
-const activityFormSchema = activitySchema
-  .pick({
-    icon: true,
-    color: true,
-    blockMinutes: true,
-    blocksPerSession: true,
-    required: true,
-    onWheel: true,
-    weight: true,
-    dailyMax: true,
-  })
-  .extend({
-    name: nameInputSchema,
-    categoryName: nameInputSchema.nullable(),
-    tagNames: z.array(nameInputSchema).max(MAX_TAGS_PER_ACTIVITY, TAG_LIMIT_MESSAGE),
-    oneTime: z.boolean(),
-  });
+const activityFormSchema = editableFieldsSchema.omit({ categoryId: true, tagIds: true }).extend({
+  name: nameInputSchema,
+  categoryName: nameInputSchema.nullable(),
+  tagNames: z.array(nameInputSchema).max(MAX_TAGS_PER_ACTIVITY, TAG_LIMIT_MESSAGE),
+  oneTime: z.boolean(),
+});
 
 export type ActivityForm = z.infer<typeof activityFormSchema>;
 
@@ -66,36 +55,12 @@ export function createActivityFormSchema(
 }
 
 export function createActivityForm(document: AppDocument, activity: Activity | undefined): ActivityForm {
-  const {
-    name,
-    icon,
-    color,
-    categoryId,
-    tagIds,
-    blockMinutes,
-    blocksPerSession,
-    required,
-    onWheel,
-    weight,
-    dailyMax,
-    oneTime,
-  } = activity ?? createDefaultFields(document);
+  const { categoryId, tagIds, ...fields } = activity
+    ? editableFieldsSchema.parse(activity)
+    : createDefaultFields(document);
   const categoryName = findById(document.categories, categoryId)?.name ?? null;
   const tagNames = tagIds.flatMap((tagId) => findById(document.tags, tagId)?.name ?? []);
-  return {
-    name,
-    icon,
-    color,
-    categoryName,
-    tagNames,
-    blockMinutes,
-    blocksPerSession,
-    required,
-    onWheel,
-    weight,
-    dailyMax,
-    oneTime,
-  };
+  return { ...fields, categoryName, tagNames };
 }
 
 /** Adds an activity when `activityId` is `undefined`, and updates it otherwise. */

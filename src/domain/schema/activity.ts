@@ -33,6 +33,15 @@ export const activitySchema = z.object({
   excludedDate: dateSchema.nullable().default(null),
 });
 
+/** The fields that the user edits. */
+export const editableFieldsSchema = activitySchema.omit({
+  id: true,
+  archived: true,
+  createdAt: true,
+  updatedAt: true,
+  excludedDate: true,
+});
+
 export const categorySchema = z.object({ id: idSchema, name: nameSchema, color: colorSchema });
 
 export const tagSchema = z.object({ id: idSchema, name: nameSchema });
@@ -48,6 +57,7 @@ export const setupSchema = z.object({
 });
 
 export type Activity = z.infer<typeof activitySchema>;
+export type ActivityFields = z.infer<typeof editableFieldsSchema>;
 export type Category = z.infer<typeof categorySchema>;
 export type Tag = z.infer<typeof tagSchema>;
 export type Setup = z.infer<typeof setupSchema>;

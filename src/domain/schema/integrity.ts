@@ -1,4 +1,5 @@
 import type { AppDocument } from './document';
+import { getPendingSpin } from '../wheel/spins';
 
 /** `path` locates the value in the document, for example `['activities', 2, 'categoryId']`. */
 export type IntegrityViolation = { kind: 'duplicate' | 'dangling-reference'; path: (string | number)[] };
@@ -37,7 +38,7 @@ function findDanglingReferences(
   return references.every((id) => id === null || ids.has(id)) ? [] : [{ kind: 'dangling-reference', path }];
 }
 
-/** Checks the rules that span entities. Spins and completions may refer to deleted activities. */
+/** Checks the rules that span entities. Closed spins and completions may refer to deleted activities. */
 export function findIntegrityViolations(document: AppDocument): IntegrityViolation[] {
   const activityIds = new Set(listIds(document.activities));
   const categoryIds = new Set(listIds(document.categories));
@@ -65,6 +66,11 @@ export function findIntegrityViolations(document: AppDocument): IntegrityViolati
           ['weekPlans', index, key],
         ),
       ),
+    ]),
+    ...findDanglingReferences([getPendingSpin(document.spins)?.activityId ?? null], activityIds, [
+      'spins',
+      document.spins.length - 1,
+      'activityId',
     ]),
     ...findDanglingReferences([document.settings.activeSetupId], setupIds, ['settings', 'activeSetupId']),
     ...findDanglingReferences([document.focusSession?.activityId ?? null], activityIds, [

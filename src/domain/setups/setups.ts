@@ -1,7 +1,7 @@
 import { compareStrings, findById, removeById, updateById } from '../collections';
 import type { ChangeContext, Moment } from '../context';
 import { toIsoString } from '../dates/localTime';
-import { createUniqueName, sortByName } from '../names';
+import { createUniqueName, findByName, sortByName } from '../names';
 import type { Activity, Setup } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 import { updateSettings } from '../settings';
@@ -75,6 +75,7 @@ export function createSetup(
 }
 
 export function addSetupFromWheel(document: AppDocument, name: string, context: ChangeContext): AppDocument {
+  if (findByName(document.setups, name)) return document;
   const activeSetup = getActiveSetup(document);
   const activityIds = getWheelActivities(document.activities, activeSetup).map((activity) => activity.id);
   const requiredIds = activityIds.filter((activityId) => activeSetup?.requiredIds.includes(activityId));

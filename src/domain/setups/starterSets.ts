@@ -1,8 +1,9 @@
-import { addActivity, type ActivityFields, createDefaultFields } from '../activities/activities';
+import { addActivity, createDefaultFields } from '../activities/activities';
 import { findOrAddCategory } from '../activities/categories';
 import type { ChangeContext } from '../context';
 import { findByName } from '../names';
 import { activateSetup, createSetup, updateSetup } from './setups';
+import type { ActivityFields } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 
 export type StarterSet = {

@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ActivityRow } from './ActivityRow';
 import { NoMatchState } from '../../components/NoMatchState';
+import { useSearchIndex } from '../../components/useSearchIndex';
 import {
   type ActivitySection,
-  createSearchIndex,
   groupByCategory,
   searchActivities,
   type SearchEntry,
@@ -31,7 +31,7 @@ function renderListItem({ item }: { item: ListItem }): ReactElement {
 }
 
 export function ActivityList(): ReactNode {
-  const activities = useDocumentField('activities');
+  const index = useSearchIndex();
   const categories = useDocumentField('categories');
   const tags = useDocumentField('tags');
   const [query, setQuery] = useState('');
@@ -39,15 +39,6 @@ export function ActivityList(): ReactNode {
   // The chosen tag may have been deleted since.
   const tagId = findById(tags, chosenTagId)?.id;
 
-  const index = useMemo(
-    () =>
-      createSearchIndex(
-        activities.filter((activity) => !activity.archived),
-        categories,
-        tags,
-      ),
-    [activities, categories, tags],
-  );
   const items = groupByCategory(searchActivities(index, query, tagId), categories).flatMap(
     (section): ListItem[] => [
       { kind: 'section', section },

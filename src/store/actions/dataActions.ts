@@ -37,6 +37,8 @@ export function createDataActions({
 }: StoreContext): DataActions {
   const { documentFiles, cacheFiles, calendar, logger } = services;
 
+  let pendingReplacement: Promise<boolean> | undefined;
+
   async function runWithFallback<T>(operation: string, fallback: T, task: () => Promise<T>): Promise<T> {
     try {
       return await task();
@@ -112,7 +114,11 @@ export function createDataActions({
     },
     exportJson: () => runWithFallback('exportJson', 'write-failed', exportJson),
     pickImportFile: () => runWithFallback('pickImportFile', { kind: 'unreadable' }, pickImportFile),
-    replaceDocument: (document) => runWithFallback('replaceDocument', false, () => replaceDocument(document)),
+    // A second call joins the first: it would otherwise store the replacement as the previous document.
+    replaceDocument: (document) =>
+      (pendingReplacement ??= runWithFallback('replaceDocument', false, () =>
+        replaceDocument(document),
+      ).finally(() => (pendingReplacement = undefined))),
     hasPreviousDocument: () =>
       runWithFallback('hasPreviousDocument', false, async () =>
         (await documentFiles.listFileNames()).includes(PREVIOUS_FILE_NAME),

@@ -14,7 +14,7 @@ export function useLayoutSize(): Size & {
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden screen reports a size of zero.
-    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
+    if (layout.width > 0 && layout.height > 0) setSize({ width: layout.width, height: layout.height });
   }
 
   const estimatedSize = { width: Math.min(window.width, MAX_CONTENT_WIDTH), height: window.height / 2 };

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../AppText';
@@ -23,18 +24,18 @@ const FOREGROUND_COLORS = { accent: 'onAccent', danger: 'onDanger' } as const;
 export function SwipeableRow({ itemKey, actions, renderContent }: SwipeableRowProps): ReactNode {
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [openItemKey, setOpenItemKey] = useState<string | null>(null);
+  const [isOpen, setIsOpen] = useRecyclingState(false, [itemKey]);
 
   useEffect(() => swipeableRef.current?.reset(), [itemKey]);
 
   function renderActions(): ReactNode {
     return (
-      <View aria-hidden={openItemKey !== itemKey} style={styles.actions}>
+      <View aria-hidden={!isOpen} style={styles.actions}>
         {actions.map(({ label, icon, tone, onPress }) => (
           <PressableScale
             key={label}
             label={label}
-            focusable={openItemKey === itemKey}
+            focusable={isOpen}
             onPress={onPress}
             style={[styles.action, styles[tone]]}
           >
@@ -55,10 +56,10 @@ export function SwipeableRow({ itemKey, actions, renderContent }: SwipeableRowPr
       overshootRight={false}
       dragOffsetFromLeft={SWIPE_ACTIVATION_DISTANCE}
       dragOffsetFromRight={-SWIPE_ACTIVATION_DISTANCE}
-      onSwipeableOpenStartDrag={() => setOpenItemKey(itemKey)}
-      onSwipeableClose={() => setOpenItemKey(null)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
     >
-      <View style={styles.content}>{renderContent(openItemKey === itemKey)}</View>
+      <View style={styles.content}>{renderContent(isOpen)}</View>
     </ReanimatedSwipeable>
   );
 }

@@ -66,4 +66,4 @@ export function TimeRow({ title, minuteOfDay, isEndTime = false, onChange }: Tim
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexGrow: 4, flexBasis: 264 }, time: { flex: 1 } });
+const styles = StyleSheet.create({ controls: { width: 272 }, time: { flex: 1 } });

@@ -1,9 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useActions } from '../../store/StoreProvider';
 import { Button } from '../../ui/controls/Button';
 import { TextButton } from '../../ui/controls/TextButton';
 import { ConfirmSheet } from '../../ui/overlay/ConfirmSheet';
 import { Column, Row } from '../../ui/Stack';
+import { DURATIONS } from '../../ui/theme/motion';
 
 type FocusControlsProps = { activityName: string; isPaused: boolean; isFinished: boolean };
 
@@ -30,6 +32,7 @@ export function FocusControls({ activityName, isPaused, isFinished }: FocusContr
         />
       </Row>
       <TextButton label="Give up" color="textMuted" onPress={() => setIsConfirming(true)} />
+      <DoubleTapGuard />
       {isConfirming && (
         <ConfirmSheet
           title="Give up on this one?"
@@ -42,4 +45,14 @@ export function FocusControls({ activityName, isPaused, isFinished }: FocusContr
       )}
     </Column>
   );
+}
+
+/** Pause and Done appear where Start was. This briefly covers them, so that a double tap on Start presses neither. */
+function DoubleTapGuard(): ReactNode {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DURATIONS.doubleTap);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive && <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />;
 }

@@ -75,6 +75,15 @@ test('F3: a double tap on Start gives one timer and one notification', async () 
   ]);
 });
 
+test('F3: Pause and Done are covered for the length of a double tap after Start', async () => {
+  await startTimer();
+  const guard = screen.getByTestId('double-tap-guard');
+
+  await advanceTime(DURATIONS.doubleTap);
+
+  expect(guard).not.toBeOnTheScreen();
+});
+
 test('F3: a double tap on Done gives one completion', async () => {
   const services = await startTimer();
 

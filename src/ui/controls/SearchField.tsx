@@ -13,7 +13,7 @@ export function SearchField({ label, value, onChange, autoFocus }: SearchFieldPr
   return (
     <TextField
       label={label}
-      placeholder={label}
+      placeholder="Search"
       icon="magnify"
       value={value}
       onChangeText={onChange}

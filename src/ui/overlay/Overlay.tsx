@@ -14,9 +14,11 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => registerOverlay?.(), [registerOverlay]);
   return (
     <Portal>
-      <Animated.View exiting={FadeOut.duration(DURATIONS.fade)} style={StyleSheet.absoluteFill}>
+      <Animated.View exiting={FadeOut.duration(DURATIONS.fade)} style={styles.overlay}>
         {children}
       </Animated.View>
     </Portal>
   );
 }
+
+const styles = StyleSheet.create({ overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden' } });

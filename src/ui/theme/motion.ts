@@ -3,6 +3,7 @@ export const DURATIONS = {
   press: 60,
   fade: 160,
   sheetEntrance: 300,
+  doubleTap: 450,
   leverPull: 160,
   windUp: 260,
   spin: 2500,

@@ -12,7 +12,7 @@ import type { LocalDateTime } from '../../../domain/dates/localTime';
 import type { PlanBlock, WeekPlan } from '../../../domain/schema/plan';
 import { AppText } from '../../../ui/AppText';
 import { useLayoutSize } from '../../../ui/hooks/useLayoutSize';
-import { SPACING } from '../../../ui/theme/layout';
+import { MAX_CONTENT_WIDTH, SPACING } from '../../../ui/theme/layout';
 
 const HINT_HEIGHT = 40;
 
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   container: {
     flex: 1,
     width: '100%',
-    maxWidth: 760,
+    maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: 'center',
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,

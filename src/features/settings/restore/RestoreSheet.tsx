@@ -44,6 +44,7 @@ export function RestoreSheet({ state, onConfirm, onPickFile, onClose }: RestoreS
         {COUNTED_COLLECTIONS.map(({ key, label }) => (
           <Row
             key={key}
+            gap="xs"
             wrap
             accessible
             role="img"
@@ -52,8 +53,10 @@ export function RestoreSheet({ state, onConfirm, onPickFile, onClose }: RestoreS
             <AppText variant="label" style={styles.label}>
               {label}
             </AppText>
-            <AppText color="textMuted">{`${currentDocument[key].length} now · `}</AppText>
-            <AppText variant="label">{`${state.document[key].length} after`}</AppText>
+            <AppText variant="label">
+              <AppText color="textMuted">{`${currentDocument[key].length} now · `}</AppText>
+              {`${state.document[key].length} after`}
+            </AppText>
           </Row>
         ))}
       </Column>

@@ -77,7 +77,9 @@ export class PreviewApp {
 
   async completeSpin() {
     await this.pullLever();
-    await this.press('Start', 'Done', 'Tap to continue');
+    await this.press('Start', 'Done');
+    // The message appears when the celebration has ended.
+    await this.getControl('Undo').waitFor();
   }
 
   /** Presses on `target`, waits `holdMilliseconds` and moves by the offset. The caller releases the mouse. */
@@ -89,6 +91,12 @@ export class PreviewApp {
     await this.page.mouse.move(box.x + box.width / 2 + offset.x, box.y + box.height / 2 + offset.y, {
       steps: 12,
     });
+  }
+
+  async scrollDown(distance = 3000) {
+    const { width, height } = this.page.viewportSize()!;
+    await this.page.mouse.move(width / 2, height / 2);
+    await this.page.mouse.wheel(0, distance);
   }
 
   async pickFile(content: string) {

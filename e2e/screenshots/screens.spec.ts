@@ -1,6 +1,11 @@
 import { test } from '../previewApp';
 import { applyTextScale } from '../textScale';
-import { TOURS } from './tours';
+import { ACTIVITY_TOURS } from './activityTours';
+import { AUTO_WEEK_TOURS } from './autoWeekTours';
+import { DATA_TOURS } from './dataTours';
+import { WHEEL_TOURS } from './wheelTours';
+
+const TOURS = { ...WHEEL_TOURS, ...ACTIVITY_TOURS, ...AUTO_WEEK_TOURS, ...DATA_TOURS };
 
 const DEVICES = [
   { name: 'phone', viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, textScale: 1 },
@@ -21,8 +26,11 @@ for (const { name: deviceName, viewport, insets, textScale } of DEVICES) {
           const session = await page.context().newCDPSession(page);
           await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
           await runTour(app, async (name, delay = SETTLE_MILLISECONDS) => {
-            if (textScale !== 1) await applyTextScale(page, textScale);
             await page.waitForTimeout(delay);
+            if (textScale !== 1) {
+              await applyTextScale(page, textScale);
+              await page.waitForTimeout(delay);
+            }
             await page.screenshot({ path: `dist/screenshots/${deviceName}-${colorScheme}/${name}.png` });
           });
         });

@@ -15,8 +15,9 @@ export const TAG_LIMIT_MESSAGE = `An activity can have up to ${MAX_TAGS_PER_ACTI
 /** The form holds its category and tags by name, so that new ones are stored only with the activity. */
 const activityFormSchema = editableFieldsSchema.omit({ categoryId: true, tagIds: true }).extend({
   name: nameInputSchema,
-  categoryName: nameInputSchema.nullable(),
-  tagNames: z.array(nameInputSchema).max(MAX_TAGS_PER_ACTIVITY, TAG_LIMIT_MESSAGE),
+  // A new category or tag name is validated where it is typed.
+  categoryName: z.string().nullable(),
+  tagNames: z.array(z.string()).max(MAX_TAGS_PER_ACTIVITY, TAG_LIMIT_MESSAGE),
   oneTime: z.boolean(),
 });
 

@@ -114,11 +114,13 @@ export function createDataActions({
     },
     exportJson: () => runWithFallback('exportJson', 'write-failed', exportJson),
     pickImportFile: () => runWithFallback('pickImportFile', { kind: 'unreadable' }, pickImportFile),
-    // A second call joins the first: it would otherwise store the replacement as the previous document.
-    replaceDocument: (document) =>
-      (pendingReplacement ??= runWithFallback('replaceDocument', false, () =>
-        replaceDocument(document),
-      ).finally(() => (pendingReplacement = undefined))),
+    async replaceDocument(document) {
+      // A second call joins the first: it would otherwise store the replacement as the previous document.
+      pendingReplacement ??= runWithFallback('replaceDocument', false, () => replaceDocument(document));
+      const isReplaced = await pendingReplacement;
+      pendingReplacement = undefined;
+      return isReplaced;
+    },
     hasPreviousDocument: () =>
       runWithFallback('hasPreviousDocument', false, async () =>
         (await documentFiles.listFileNames()).includes(PREVIOUS_FILE_NAME),

@@ -55,6 +55,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   target: { flexGrow: 1, minHeight: MIN_TOUCH_TARGET, padding: SPACING.xs },
-  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.md, borderRadius: RADII.sm },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm, borderRadius: RADII.sm },
   selected: { backgroundColor: colors.text },
 }));

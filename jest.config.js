@@ -5,6 +5,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-reanimated/jest/resolver',
+    // Under these presets, Jest's cleanup of globals between files prints a deprecation warning (JEST-01).
+    testEnvironmentOptions: { ...preset.testEnvironmentOptions, globalsCleanup: 'off' },
     roots: ['<rootDir>/src', '<rootDir>/test'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transformIgnorePatterns: [allowListPattern.replace('(?!(', '(?!(@shopify/flash-list|'), ...otherPatterns],

@@ -1,4 +1,5 @@
 import { addActivity, createDefaultFields } from '../src/domain/activities/activities';
+import { getSessionMinutes } from '../src/domain/activities/sessionLength';
 import { createRange, getItemAt } from '../src/domain/collections';
 import type { ChangeContext } from '../src/domain/context';
 import { addDays } from '../src/domain/dates/calendarDate';
@@ -110,7 +111,7 @@ export function addGeneratedHistory(
     spins.push(spin);
     if (!isDone) continue;
 
-    const minutes = activity.blockMinutes * activity.blocksPerSession;
+    const minutes = getSessionMinutes(activity);
     const endedAt = toIsoString(startTimestamp + minutes * MILLISECONDS_PER_MINUTE);
     completions.push({
       id: generateId(),

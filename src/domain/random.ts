@@ -1,4 +1,4 @@
-import { getItemAt } from './collections';
+import { getItemAt, sumBy } from './collections';
 
 /** Returns a uniformly distributed integer from 0 to `exclusiveMax - 1`. */
 export type GetRandomInteger = (exclusiveMax: number) => number;
@@ -31,7 +31,7 @@ export function pickWeightedItem<T extends { weight: number }>(
   items: readonly T[],
   getRandomInteger: GetRandomInteger,
 ): T {
-  const totalWeight = items.reduce((sum, item) => sum + item.weight, 0);
+  const totalWeight = sumBy(items, (item) => item.weight);
   const draw = getRandomInteger(totalWeight);
   let cumulativeWeight = 0;
   for (const item of items) {

@@ -10,7 +10,7 @@ import { toLocalDateTime } from '../dates/localTime';
 import type { Activity } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 import type { Goal, PlanBlock, WeekPlan } from '../schema/plan';
-import { getActiveSetup } from '../setups/setups';
+import { createRequiredPredicate } from '../setups/setups';
 
 /** What the user enters in the three steps. */
 export type PlanParameters = Pick<WeekPlan, 'goals' | 'availability' | 'rules'>;
@@ -49,11 +49,11 @@ export function getPlannableWeekStarts(date: LocalDate): [thisWeek: LocalDate, n
 }
 
 function toPlannerGoals(document: AppDocument, goals: readonly Goal[]): PlannerGoal[] {
-  const requiredIds = new Set(getActiveSetup(document)?.requiredIds);
+  const isRequired = createRequiredPredicate(document);
   return resolveGoals(goals, document.activities).map(({ goal, activity }) => ({
     ...goal,
     blockMinutes: activity.blockMinutes,
-    required: activity.required || requiredIds.has(activity.id),
+    required: isRequired(activity),
     dailyCap: activity.dailyMax > 0 ? activity.dailyMax * activity.blocksPerSession : undefined,
   }));
 }

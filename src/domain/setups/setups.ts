@@ -15,6 +15,12 @@ export function getActiveSetup(document: AppDocument): Setup | undefined {
   return findById(document.setups, document.settings.activeSetupId);
 }
 
+/** An activity is required by its own flag, or by the active setup's `requiredIds`. */
+export function createRequiredPredicate(document: AppDocument): (activity: Activity) => boolean {
+  const requiredIds = new Set(getActiveSetup(document)?.requiredIds);
+  return (activity) => activity.required || requiredIds.has(activity.id);
+}
+
 export function getDailyLimit(document: AppDocument): number {
   return getActiveSetup(document)?.dailyLimit ?? document.settings.defaultDailyLimit;
 }

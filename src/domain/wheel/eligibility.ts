@@ -6,7 +6,7 @@ import { getCompletionsOnDate } from '../history/completionIndex';
 import type { Activity } from '../schema/activity';
 import type { AppDocument } from '../schema/document';
 import type { WheelFilter } from '../schema/settings';
-import { getActiveSetup, getDailyLimit } from '../setups/setups';
+import { createRequiredPredicate, getActiveSetup, getDailyLimit } from '../setups/setups';
 
 export type ExclusionReason =
   | 'archived'
@@ -100,9 +100,8 @@ export function evaluateWheel(document: AppDocument, today: LocalDate): WheelEva
   }));
 
   if (settings.requiredFirst) {
-    const requiredIds = new Set(setup?.requiredIds);
-    const isDue = (activity: Activity) =>
-      (activity.required || requiredIds.has(activity.id)) && !doneCounts.has(activity.id);
+    const isRequired = createRequiredPredicate(document);
+    const isDue = (activity: Activity) => isRequired(activity) && !doneCounts.has(activity.id);
     entries = narrowEntries(entries, isDue, 'required-first');
   }
   if (settings.respinExcludesRejected) {

@@ -1,3 +1,4 @@
+import { getSessionMinutes } from '../activities/sessionLength';
 import type { LocalDate } from '../dates/calendarDate';
 import type { Activity } from '../schema/activity';
 import type { Settings, WheelFilter } from '../schema/settings';
@@ -9,6 +10,6 @@ export function getActiveFilter({ wheelFilter }: Settings, today: LocalDate): Wh
 
 /** The whole session must fit in `maxMinutes`, and the activity needs any one of the chosen tags. */
 export function matchesFilter(activity: Activity, { maxMinutes, tagIds }: WheelFilter): boolean {
-  const fitsTime = maxMinutes === null || activity.blockMinutes * activity.blocksPerSession <= maxMinutes;
+  const fitsTime = maxMinutes === null || getSessionMinutes(activity) <= maxMinutes;
   return fitsTime && (tagIds.length === 0 || tagIds.some((tagId) => activity.tagIds.includes(tagId)));
 }

@@ -10,7 +10,7 @@ import { formatCountdown } from '../../domain/format/quantities';
 import type { FocusSession } from '../../domain/schema/history';
 import { useServices } from '../../services/ServicesContext';
 import { AppText } from '../../ui/AppText';
-import { createArcPath, getPolarPoint, listAngles } from '../../ui/art/geometry';
+import { createArcPath, createPolylinePath, getPolarPoint, listAngles } from '../../ui/art/geometry';
 import { getLineProps, getOutlineProps } from '../../ui/art/outline';
 import { ILLUSTRATION_COLORS } from '../../ui/theme/colors';
 import { useColors } from '../../ui/theme/theme';
@@ -21,12 +21,7 @@ const { cream, darkCream, gray, mutedText } = ILLUSTRATION_COLORS;
 const VIEW_SIZE = 316;
 const RING_RADIUS = 127;
 const HOUR_MARKS_PATH = listAngles(12)
-  .map((angle) =>
-    [98, 105]
-      .map((radius) => getPolarPoint(radius, angle))
-      .map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`),
-  )
-  .map((points) => `M${points.join('L')}`)
+  .map((angle) => createPolylinePath([getPolarPoint(98, angle), getPolarPoint(105, angle)]))
   .join('');
 /** "1:00:00" needs smaller digits than "59:59". */
 const LONG_COUNTDOWN_SCALE = 0.76;

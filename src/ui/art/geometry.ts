@@ -10,6 +10,10 @@ function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(2)} ${y.toFixed(2)}`;
 }
 
+export function createPolylinePath(points: readonly Point[]): string {
+  return `M${points.map(formatPoint).join('L')}`;
+}
+
 /** Two half arcs, because a single SVG arc cannot span a full turn. */
 export function createArcPath(radius: number, startAngle: number, endAngle: number): string {
   const [start, middle, end] = [startAngle, (startAngle + endAngle) / 2, endAngle].map((angle) =>

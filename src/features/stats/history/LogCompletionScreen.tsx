@@ -6,6 +6,7 @@ import { BackButton } from '../../../components/BackButton';
 import { StepperRow } from '../../../components/StepperRow';
 import { TimeRow } from '../../../components/TimeRow';
 import { useFormExit } from '../../../components/useFormExit';
+import { getSessionMinutes } from '../../../domain/activities/sessionLength';
 import { addDays } from '../../../domain/dates/calendarDate';
 import { getWallClockTime, isBefore } from '../../../domain/dates/localTime';
 import { formatRelativeDate } from '../../../domain/format/dates';
@@ -39,8 +40,7 @@ export function LogCompletionScreen({ navigation, route }: StackScreenProps<'Log
   const [chosenMinutes, setChosenMinutes] = useState<number>();
   const { submitOnce, discardPrompt } = useFormExit(activity !== undefined);
 
-  const minutes =
-    chosenMinutes ?? (activity ? activity.blockMinutes * activity.blocksPerSession : SLOT_MINUTES);
+  const minutes = chosenMinutes ?? (activity ? getSessionMinutes(activity) : SLOT_MINUTES);
   const isInFuture = isBefore(now, getWallClockTime(localDate, startMinuteOfDay, dayStartHour));
 
   function logCompletion(): void {

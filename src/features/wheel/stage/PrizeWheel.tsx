@@ -7,7 +7,7 @@ import { type SpinState, useWheelMotion } from './useWheelMotion';
 import { WheelDisc } from './WheelDisc';
 import { formatActivityCount } from '../../../domain/format/quantities';
 import { ArtLayer, getBoundsStyle, getSquareBounds } from '../../../ui/art/ArtLayer';
-import { getPolarPoint, listAngles } from '../../../ui/art/geometry';
+import { createPolylinePath, getPolarPoint, listAngles } from '../../../ui/art/geometry';
 import { getOutlineProps } from '../../../ui/art/outline';
 import { useLoopPhase } from '../../../ui/hooks/useLoopPhase';
 import { ILLUSTRATION_COLORS } from '../../../ui/theme/colors';
@@ -24,7 +24,7 @@ const POINTER_BOUNDS = { x: -22, y: -198, width: 44, height: 68 };
 const POINTER_PIVOT = { x: 0, y: -176 };
 const BULB_CENTERS = listAngles(24, 7.5).map((angle) => getPolarPoint(156.5, angle));
 const STAR_POINTS = listAngles(10).map((angle, index) => getPolarPoint(index % 2 === 0 ? 18 : 8, angle));
-const STAR_PATH = `M${STAR_POINTS.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`;
+const STAR_PATH = `${createPolylinePath(STAR_POINTS)}Z`;
 
 export function PrizeWheel({ scale, ...spinState }: SpinState & { scale: number }): ReactNode {
   const { segments, pickedSegment, isSpinning } = spinState;
